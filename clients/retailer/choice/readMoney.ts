@@ -1,0 +1,71 @@
+import { readPayAmount } from '../../../data/typedAmount';
+import { plainText } from '../html/text';
+import { decimalsOf, statedCurrency, writtenCurrency } from './currency';
+import type { Offer } from '../markup/offers';
+
+export type Money = {
+  amount: string;
+  currency: string | null;
+  /** One of two readings of a bare "1.299", which needs other evidence. */
+  isDoubtful: boolean;
+};
+
+const NUMBER = /[.,]?[\d٠-٩۰-۹]+(?:[.,٫٬][\d٠-٩۰-۹]+|[\s'’]\d{3}(?!\d))*/g;
+const SIGN_AS_MARK = /^(\d[\d\s.]*)([€$])\s?(\d{2})$/;
+const RANGE_JOINT = /^\D{0,5}(?:[-–—~]|\bto\b)\D{0,5}$/;
+const NOT_A_PRICE =
+  /%|^-\D{0,3}\d|\/\s?(?:mo|month|mois|monat|mtl)\b|per month/i;
+const MAX_PRICE_LENGTH = 80;
+
+/** Every amount that the digits can stand for. */
+function readingsOf(
+  digits: string,
+  decimals: number,
+  isBare: boolean,
+): string[] {
+  const mark = decimals === 3 && !digits.includes('.') ? ',' : '.';
+  const shortened = digits.replace(/([.,]\d{4})\d+$/, '$1');
+  // Any currency with cents will do: the sign has been taken off already.
+  const reading = readPayAmount(shortened, 'USD', mark);
+  if (reading.ok) return [reading.value];
+  if (reading.problem.cause !== 'ambiguous') return [];
+  const { grouped, decimal } = reading.problem;
+  if (decimals === 3) return [decimal];
+  return decimals === 0 || !isBare ? [grouped] : [grouped, decimal];
+}
+
+function toMoney(readings: string[], currency: string | null): Money[] {
+  // Shops publish prices with float noise, or with tax worked out to 6 places.
+  const places = Math.max(decimalsOf(currency), 2);
+  return readings
+    .map(reading => Number(Number(reading).toFixed(places)))
+    .filter(amount => amount > 0 && amount < 1e12)
+    .map(amount => ({
+      amount: String(amount),
+      currency,
+      isDoubtful: readings.length > 1,
+    }));
+}
+
+/** Gives nothing for zero or for text that is not one price; a range's start. */
+export default function readMoney(offer: Offer, host: string): Money[] {
+  const stated = statedCurrency(plainText(offer.currency ?? ''), host);
+  if (typeof offer.price === 'number')
+    return toMoney([String(offer.price)], stated);
+
+  const text = plainText(offer.price)
+    .normalize('NFKC')
+    .replace(SIGN_AS_MARK, '$1,$3$2')
+    .replace(/([^\d\s$€£]\.)(?=\d)/, '$1 ');
+  if (text.length > MAX_PRICE_LENGTH || NOT_A_PRICE.test(text)) return [];
+  const [digits, ...others] = text.match(NUMBER) ?? [];
+  const [before = '', after = ''] = text.split(NUMBER);
+  const isRange = others.length === 1 && RANGE_JOINT.test(after);
+  if (!digits || (others.length > 0 && !isRange)) return [];
+
+  const currency = stated ?? writtenCurrency(before, after, host);
+  return toMoney(
+    readingsOf(digits, decimalsOf(currency), text === digits),
+    currency,
+  );
+}

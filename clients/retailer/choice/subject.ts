@@ -1,0 +1,43 @@
+import { plainText, wordsOf } from '../html/text';
+import { parseWebLink } from '../webLink';
+import type { Head } from '../markup/collectHead';
+import type { Heading } from '../markup/collectHeadings';
+
+/** What the page says that it is about, apart from any product data. */
+export type Subject = {
+  /** Where it was fetched from. */
+  url: URL;
+  /** The addresses that it calls its own. */
+  ownUrls: URL[];
+  /** The h1 that agrees best with its titles. */
+  heading?: Heading;
+  titles: Set<string>[];
+  isProductPage: boolean;
+};
+
+export function sharedWords(a: Set<string>, b: Set<string>): number {
+  return [...a].filter(word => b.has(word)).length;
+}
+
+export function subjectOf(url: URL, head: Head, headings: Heading[]): Subject {
+  const titles = [head.meta.get('og:title'), head.title].map(title =>
+    plainText(title ?? ''),
+  );
+  const titleWords = wordsOf(titles.join(' '));
+  const agreement = ({ text }: Heading): number =>
+    sharedWords(wordsOf(text), titleWords);
+  const [heading] = headings
+    .filter(({ text }) => text)
+    .sort((a, b) => agreement(b) - agreement(a));
+  return {
+    url,
+    ownUrls: [head.canonical, head.meta.get('og:url')].flatMap(link =>
+      link ? (parseWebLink(link, url) ?? []) : [],
+    ),
+    heading,
+    titles: [...titles, heading?.text ?? '']
+      .map(wordsOf)
+      .filter(words => words.size > 0),
+    isProductPage: /product(?!\.group)/i.test(head.meta.get('og:type') ?? ''),
+  };
+}

@@ -1,0 +1,44 @@
+import walkPage from '../html/walkPage';
+import collectAmazon from './collectAmazon';
+import collectHead from './collectHead';
+import collectHeadings from './collectHeadings';
+import collectMicrodata from './collectMicrodata';
+import { collectJsonLd, readJsonLd } from './jsonLd';
+import { listingsIn } from './listings';
+import type { AmazonBlock } from './collectAmazon';
+import type { Head } from './collectHead';
+import type { Heading } from './collectHeadings';
+import type { Listing } from './listings';
+import type { Pace } from '../html/createPacer';
+import type { Page } from '../html/page';
+
+export type Markup = {
+  head: Head;
+  headings: Heading[];
+  amazon: AmazonBlock;
+  jsonLd: Listing[];
+  microdata: Listing[];
+};
+
+/** Everything that the page states, before any of it is judged. */
+export default async function readMarkup(
+  page: Page,
+  pace: Pace,
+): Promise<Markup> {
+  const head = collectHead();
+  const headings = collectHeadings();
+  const amazon = collectAmazon();
+  const jsonLd = collectJsonLd();
+  const microdata = collectMicrodata();
+  const visitors = [head, headings, amazon, jsonLd, microdata].map(
+    each => each.visit,
+  );
+  await walkPage(page, visitors, pace);
+  return {
+    head: head.found,
+    headings: headings.found,
+    amazon: amazon.found,
+    jsonLd: listingsIn(await readJsonLd(jsonLd.found, pace)),
+    microdata: listingsIn(microdata.found),
+  };
+}

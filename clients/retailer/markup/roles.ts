@@ -1,0 +1,33 @@
+import { closest, labelsOf } from '../html/element';
+import type { Element } from '../html/element';
+
+const STRUCK_TAGS = new Set(['del', 's', 'strike']);
+const STRUCK_LABEL =
+  /strike|line-through|crossed|barred|(?:^|[\s_-])(?:old|was|original|list|previous|compare(?:-at)?)[_-]*price(?![_-]*(?:wrap|container|box))|price[_-]*(?:old|was|original|before|compare)|\b(?:rrp|msrp|uvp)\b/i;
+const ASIDE_LABEL =
+  /related|recommend|up-?sell|cross-?sell|similar|recently|also-?(?:bought|like|viewed)|accessories|mini-?cart/i;
+
+/** A struck price's digits sit at most this far below what strikes them. */
+const STRIKE_LEVELS = 3;
+
+function strikes(element: Element): boolean {
+  return (
+    STRUCK_TAGS.has(element.tag) ||
+    element.attributes['data-a-strike'] === 'true' ||
+    STRUCK_LABEL.test(`${labelsOf(element)} ${element.attributes.style ?? ''}`)
+  );
+}
+
+/** Whether the element shows a former price. */
+export function isStruck(element: Element): boolean {
+  return closest(element, strikes, STRIKE_LEVELS) !== null;
+}
+
+/** Whether the element is in a block about other products. */
+export function isAside(element: Element): boolean {
+  const setsAside = (each: Element): boolean =>
+    each.tag !== 'body' &&
+    each.tag !== 'html' &&
+    (each.tag === 'aside' || ASIDE_LABEL.test(labelsOf(each)));
+  return closest(element.parent, setsAside) !== null;
+}
