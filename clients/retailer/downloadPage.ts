@@ -1,8 +1,8 @@
 import axios, { isAxiosError } from 'axios';
+import type { AxiosProgressEvent } from 'axios';
 import LookupError from './LookupError';
 import { MAX_PAGE_BYTES } from './limits';
 import { parseWebLink, toSecureLink } from './webLink';
-import type { AxiosProgressEvent } from 'axios';
 import type { LookupFailure } from './LookupError';
 import type { Page } from './html/page';
 import type { RunningLookup } from './withDeadline';

@@ -1,41 +1,53 @@
 import LookupError from './LookupError';
 import choosePrice from './choice/choosePrice';
-import { firstImage, firstName, nameFromTitle } from './choice/findings';
+import findingsOf from './choice/findingsOf';
 import { recognisedListings, soleListings } from './choice/ownListings';
 import { subjectOf } from './choice/subject';
 import createPacer from './html/createPacer';
 import { offersOf } from './markup/offers';
 import openGraphOffers from './markup/openGraphOffers';
 import readMarkup from './markup/readMarkup';
-import { textsOf } from './markup/thing';
-import { parseWebLink } from './webLink';
+import type { Candidate } from './choice/choosePrice';
+import type { Subject } from './choice/subject';
 import type { Page } from './html/page';
+import type { AmazonBlock } from './markup/collectAmazon';
+import type { Head } from './markup/collectHead';
 import type { Listing } from './markup/listings';
 import type { Offer } from './markup/offers';
-import type { Product, ProductFindings } from '../../models/product';
+import type { Product } from '../../models/product';
 
 const WALL_TITLE =
   /^(just a moment|attention required|access denied|access to this page|pardon our interruption|security check)|robot check|captcha|(are you|you are|you're) (a )?(human|robot)|robot or human/i;
+
+function isBotWall({ asksForCaptcha, title = '' }: Head): boolean {
+  return asksForCaptcha || WALL_TITLE.test(title);
+}
 
 function offersIn(listings: Listing[]): Offer[] {
   return listings.flatMap(({ thing }) => offersOf(thing));
 }
 
-/** Reads a downloaded page, pausing often enough for the app to stay alive. */
+function amazonPrice(
+  { prices }: AmazonBlock,
+  subject: Subject,
+): Candidate | null {
+  // amazon.com writes every dollar but the American one with its code.
+  const host = subject.host.replace(/(^|\.)amazon\.com$/, '$1amazon.us');
+  const groups = prices.flatMap(price => (price ? [[{ price }]] : []));
+  return choosePrice(groups, { ...subject, host, heading: undefined });
+}
+
+/** Reads a downloaded page, pausing often enough for typing to stay smooth. */
 export default async function readProduct(
   page: Page,
   signal?: AbortSignal,
 ): Promise<Product> {
   const pace = createPacer(signal);
-  const { head, headings, amazon, jsonLd, microdata } = await readMarkup(
-    page,
-    pace,
-  );
+  const markup = await readMarkup(page, pace);
+  const subject = subjectOf(page.url, markup.head, markup.headings);
   await pace();
-  const subject = subjectOf(page.url, head, headings);
-  const { hostname } = subject.ownUrls[0] ?? page.url;
 
-  const sources = [jsonLd, microdata];
+  const sources = [markup.jsonLd, markup.microdata];
   const recognised = sources.map(listings =>
     recognisedListings(listings, subject),
   );
@@ -48,48 +60,18 @@ export default async function readProduct(
   );
   await pace();
 
-  // amazon.com writes every other dollar with its code.
-  const amazonHost = hostname.replace(/(^|\.)amazon\.com$/, 'amazon.us');
-  const amazonOffers = amazon.prices.flatMap(price =>
-    price ? [[{ price }]] : [],
-  );
-  const openGraph = openGraphOffers(head).map(offer => [offer]);
+  const groups = [
+    ...recognised.map(offersIn),
+    ...openGraphOffers(markup.head).map(offer => [offer]),
+    ...sole.map(offersIn),
+  ];
   const pick =
-    choosePrice(amazonOffers, { ...subject, heading: undefined }, amazonHost) ??
-    choosePrice(
-      [...recognised.map(offersIn), ...openGraph, ...sole.map(offersIn)],
-      subject,
-      hostname,
-    );
-
+    amazonPrice(markup.amazon, subject) ?? choosePrice(groups, subject);
   const listings = [...recognised, ...sole].flat();
-  const variant = pick?.offer.variant;
-  const found: ProductFindings = {
-    name: firstName([
-      amazon.name,
-      ...listings.map(({ name }) => name),
-      nameFromTitle(head, subject, hostname),
-    ]),
-    imageUrl: firstImage(
-      [
-        amazon.image,
-        ...(variant ? textsOf(variant, 'image') : []),
-        ...listings.flatMap(({ images }) => images),
-        ...[
-          'og:image:secure_url',
-          'og:image',
-          'og:image:url',
-          'twitter:image',
-        ].map(name => head.meta.get(name)),
-      ],
-      parseWebLink(head.base ?? '', page.url) ?? page.url,
-    ),
-  };
+  const found = findingsOf(markup, subject, listings, pick?.offer.variant);
   if (pick) return { ...found, price: pick.amount, currency: pick.currency };
 
-  const isWall =
-    !isRecognised &&
-    !amazon.name &&
-    (head.asksForCaptcha || WALL_TITLE.test(head.title ?? ''));
-  throw isWall ? new LookupError('botWall') : new LookupError('noPrice', found);
+  const hasProduct = isRecognised || markup.amazon.name !== undefined;
+  if (!hasProduct && isBotWall(markup.head)) throw new LookupError('botWall');
+  throw new LookupError('noPrice', found);
 }

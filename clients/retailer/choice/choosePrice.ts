@@ -38,12 +38,11 @@ function isLinkedTo({ link, sku }: Offer, url: URL): boolean {
 export default function choosePrice(
   groups: Offer[][],
   subject: Subject,
-  host: string,
 ): Candidate | null {
   const shown = (isStruck: boolean): string[] =>
     (subject.heading?.priceTags ?? [])
       .filter(tag => tag.isStruck === isStruck)
-      .flatMap(tag => readMoney({ price: tag.text }, host))
+      .flatMap(tag => readMoney({ price: tag.text }, subject.host))
       .map(money => money.amount);
   const current = shown(false);
   const struck = shown(true);
@@ -55,7 +54,7 @@ export default function choosePrice(
 
   const read = groups.map(offers =>
     offers.flatMap(offer =>
-      readMoney(offer, host).map(money => ({ ...money, offer })),
+      readMoney(offer, subject.host).map(money => ({ ...money, offer })),
     ),
   );
   const sureAmounts = read.map(
@@ -77,6 +76,7 @@ export default function choosePrice(
         each => !isFormer(each),
         isShown,
         each => sourcesOf(each) > 1,
+        ({ offer }) => !offer.isOutOfDate,
         ({ offer }) => !offer.isSoldOut,
       ],
     );

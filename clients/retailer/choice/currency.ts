@@ -48,7 +48,7 @@ const CODES_BY_SIGN = new Map<string, string>([
 const NOT_CODES = /^(VAT|GST|TTC|TVA|IVA|BTW|RRP|UVP|NOW|NEW|OFF|XXX)$/;
 const MAX_SIGN_LENGTH = 4;
 
-const WITHOUT_DECIMALS = /^(CLP|COP|IDR|PYG|VND|XAF|XOF|¥)$/;
+const WITHOUT_DECIMALS = /^(CLP|COP|IDR|PYG|VND|XAF|XOF)$/;
 const WITH_THREE_DECIMALS = /^(BHD|JOD|OMR|TND)$/;
 
 export function decimalsOf(currency: string | null): number {

@@ -1,5 +1,6 @@
 import { wordsOf } from '../html/text';
 import { offersOf } from '../markup/offers';
+import { textsOf } from '../markup/thing';
 import { parseWebLink } from '../webLink';
 import { sharedWords } from './subject';
 import type { Subject } from './subject';
@@ -12,11 +13,14 @@ type Fit = {
   /** 1 where the name and a title are the same words. */
   likeness: number;
   linksHere: boolean;
+  /** It has an address, the page has one too, and they differ. */
+  linksAway: boolean;
 };
 
 const SURE_COVERAGE = 0.8;
-const LIKELY_COVERAGE = 0.5;
-const SURE_LIKENESS = 0.5;
+
+const SURE_LIKENESS = 0.7;
+const LIKELY_LIKENESS = 0.5;
 
 function isSamePage(link: URL, page: URL): boolean {
   const pathOf = (url: URL): string => url.pathname.replace(/\/$/, '');
@@ -35,16 +39,20 @@ function fitOf(listing: Listing, subject: Subject): Fit {
   const best = (measure: (title: Set<string>) => number): number =>
     words.size > 0 ? Math.max(0, ...subject.titles.map(measure)) : 0;
   const pages = [subject.url, ...subject.ownUrls];
+  const links = listing.links
+    .filter(link => !link.startsWith('#'))
+    .flatMap(link => parseWebLink(link, subject.url) ?? []);
+  const linksHere = links.some(link =>
+    pages.some(page => isSamePage(link, page)),
+  );
   return {
     listing,
     coverage: best(title => sharedWords(words, title) / words.size),
     likeness: best(
       title => (2 * sharedWords(words, title)) / (words.size + title.size),
     ),
-    linksHere: listing.links
-      .filter(link => !link.startsWith('#'))
-      .flatMap(link => parseWebLink(link, subject.url) ?? [])
-      .some(link => pages.some(page => isSamePage(link, page))),
+    linksHere,
+    linksAway: !linksHere && links.length > 0 && subject.ownUrls.length > 0,
   };
 }
 
@@ -54,12 +62,12 @@ function scoreOf({ listing, likeness, linksHere }: Fit): number {
 
 function isRecognised(fit: Fit, subject: Subject): boolean {
   if (fit.linksHere || fit.listing.isMain) return true;
-  if (fit.listing.thing.isAside) return fit.likeness === 1;
-  if (subject.isProductPage) return fit.coverage >= LIKELY_COVERAGE;
-  return fit.coverage >= SURE_COVERAGE && fit.likeness >= SURE_LIKENESS;
+  if (fit.listing.thing.isAside || fit.linksAway) return fit.likeness === 1;
+  if (subject.isProductPage && fit.likeness >= SURE_LIKENESS) return true;
+  return fit.coverage >= SURE_COVERAGE && fit.likeness >= LIKELY_LIKENESS;
 }
 
-function pricesOf({ listing }: Fit): string {
+function pricesOf(listing: Listing): string {
   return offersOf(listing.thing)
     .map(offer => offer.price)
     .join();
@@ -79,34 +87,42 @@ export function recognisedListings(
   const topScore = Math.max(...fits.map(scoreOf));
   const best = fits.filter(fit => scoreOf(fit) === topScore);
   const names = new Set(best.map(fit => fit.listing.name));
-  const areVariants =
-    best.every(fit => fit.linksHere) || new Set(best.map(pricesOf)).size === 1;
-  if (names.size > 1 && !areVariants) return [];
-  // A review widget often repeats the product, link and all, without a price.
-  const isPriced = best.some(pricesOf);
-  return (
-    isPriced ? best : fits.filter(fit => names.has(fit.listing.name))
-  ).map(fit => fit.listing);
+  const prices = new Set(best.map(fit => pricesOf(fit.listing)));
+  // Different products that fit equally well make a category page.
+  if (names.size > 1 && prices.size > 1 && !best.every(fit => fit.linksHere))
+    return [];
+
+  // A review widget often repeats the product without its price.
+  const isUnpriced = prices.size === 1 && prices.has('');
+  const isTwin = ({ listing, linksHere, linksAway }: Fit): boolean =>
+    (names.has(listing.name) && !linksAway) ||
+    (linksHere &&
+      (isUnpriced || listing.links.some(link => /[?#]/.test(link))));
+  return [...new Set([...best, ...fits.filter(isTwin)])].map(
+    fit => fit.listing,
+  );
 }
 
 /** The only product on offer, unless the page is plainly about another. */
 export function soleListings(listings: Listing[], subject: Subject): Listing[] {
   const onOffer = listings.filter(
-    ({ thing }) => !thing.isAside && offersOf(thing).length > 0,
+    listing => !listing.thing.isAside && pricesOf(listing),
   );
   const [first] = onOffer;
-  const isOneProduct = onOffer.every(({ name }) => name === first?.name);
-  if (!first || !isOneProduct) return [];
+  if (!first || onOffer.some(({ name }) => name !== first.name)) return [];
   if (!first.name) {
     const prices = new Set(
-      onOffer.map(listing => pricesOf(fitOf(listing, subject))),
+      onOffer.flatMap(listing => [
+        pricesOf(listing),
+        ...textsOf(listing.thing, 'price'),
+      ]),
     );
-    return prices.size === 1 ? onOffer : [];
+    // With no name to go by, several prices may as well be a category's.
+    return prices.size === 1 || (subject.isProductPage && onOffer.length === 1)
+      ? onOffer
+      : [];
   }
-  const { coverage } = fitOf(first, subject);
-  const linksAway = first.links.length > 0 && subject.ownUrls.length > 0;
-  const isAnother =
-    coverage < LIKELY_COVERAGE &&
-    (linksAway || (subject.isProductPage && coverage === 0));
-  return isAnother ? [] : onOffer;
+  const { coverage, linksAway } = fitOf(first, subject);
+  if (linksAway) return coverage >= SURE_COVERAGE ? onOffer : [];
+  return subject.isProductPage && coverage === 0 ? [] : onOffer;
 }

@@ -35,16 +35,23 @@ function readingsOf(
 }
 
 function toMoney(readings: string[], currency: string | null): Money[] {
-  // Shops publish prices with float noise, or with tax worked out to 6 places.
-  const places = Math.max(decimalsOf(currency), 2);
-  return readings
-    .map(reading => Number(Number(reading).toFixed(places)))
-    .filter(amount => amount > 0 && amount < 1e12)
-    .map(amount => ({
-      amount: String(amount),
-      currency,
-      isDoubtful: readings.length > 1,
-    }));
+  const decimals = decimalsOf(currency);
+  return (
+    readings
+      .map(Number)
+      // A JSON number such as 24.990 in pesos has lost its thousands.
+      .filter(
+        amount => decimals > 0 || amount >= 1000 || Number.isInteger(amount),
+      )
+      // Shops publish prices with float noise, or with tax worked out to 6 places.
+      .map(amount => Number(amount.toFixed(decimals)))
+      .filter(amount => amount > 0 && amount < 1e12)
+      .map(amount => ({
+        amount: String(amount),
+        currency,
+        isDoubtful: readings.length > 1,
+      }))
+  );
 }
 
 /** Gives nothing for zero or for text that is not one price; a range's start. */

@@ -9,11 +9,16 @@ export type Subject = {
   url: URL;
   /** The addresses that it calls its own. */
   ownUrls: URL[];
+  /** The shop's own host, whichever one served the page. */
+  host: string;
   /** The h1 that agrees best with its titles. */
   heading?: Heading;
   titles: Set<string>[];
   isProductPage: boolean;
 };
+
+/** What shops put between a product's name and their own. */
+export const TITLE_JOINT = /(\s[|–—·•:-]\s|｜)/;
 
 export function sharedWords(a: Set<string>, b: Set<string>): number {
   return [...a].filter(word => b.has(word)).length;
@@ -29,13 +34,19 @@ export function subjectOf(url: URL, head: Head, headings: Heading[]): Subject {
   const [heading] = headings
     .filter(({ text }) => text)
     .sort((a, b) => agreement(b) - agreement(a));
+  const ownUrls = [head.canonical, head.meta.get('og:url')].flatMap(link =>
+    link ? (parseWebLink(link, url) ?? []) : [],
+  );
   return {
     url,
-    ownUrls: [head.canonical, head.meta.get('og:url')].flatMap(link =>
-      link ? (parseWebLink(link, url) ?? []) : [],
-    ),
+    ownUrls,
+    host: (ownUrls[0] ?? url).hostname,
     heading,
-    titles: [...titles, heading?.text ?? '']
+    titles: [
+      ...titles,
+      ...titles.map(title => title.split(TITLE_JOINT)[0] ?? ''),
+      heading?.text ?? '',
+    ]
       .map(wordsOf)
       .filter(words => words.size > 0),
     isProductPage: /product(?!\.group)/i.test(head.meta.get('og:type') ?? ''),

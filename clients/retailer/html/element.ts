@@ -27,8 +27,3 @@ export function closest(
   if (!element || levels === 0) return null;
   return test(element) ? element : closest(element.parent, test, levels - 1);
 }
-
-/** The class and id, by which shops say what an element is for. */
-export function labelsOf({ attributes }: Element): string {
-  return `${attributes.class ?? ''} ${attributes.id ?? ''}`;
-}

@@ -3,26 +3,35 @@ import { isAside, isStruck } from './roles';
 import { addValue, termOf } from './thing';
 import type { Thing } from './thing';
 import type { Element } from '../html/element';
-import type { Collector } from '../html/walkPage';
+import type { AskText, Collector } from '../html/walkPage';
 
-const LINK_PROPERTIES =
-  /^(url|contenturl|image|availability|itemcondition|pricetype)$/;
-const TEXT_PROPERTIES = /^(name|sku|price|lowprice|minprice|pricecurrency)$/;
+const LINK = /^(url|contenturl|image)$/;
+const TERM = /^(availability|itemcondition|pricetype)$/;
+const PRICE = /^(price|lowprice|minprice|pricecurrency)$/;
+const LABEL = /^(name|sku)$/;
+
+/** Open Graph borrows RDFa's attribute for words of its own. */
+const OPEN_GRAPH = /^(og|product|twitter):/;
 
 function termsIn(list: string | undefined): string[] {
   return list ? list.trim().split(/\s+/).map(termOf) : [];
 }
 
 function statedValue(element: Element, property: string): string | undefined {
-  const sources = LINK_PROPERTIES.test(property)
-    ? ['content', 'href', 'resource', 'data-src', 'src']
-    : ['content', 'value'];
+  const sources =
+    LINK.test(property) || TERM.test(property)
+      ? ['content', 'href', 'resource', 'data-src', 'src']
+      : ['content', 'value'];
   return sources.map(name => attributeOf(element, name)).find(Boolean);
+}
+
+function isOfType(thing: Thing | undefined, ending: string): boolean {
+  return thing?.types.some(type => type.endsWith(ending)) ?? false;
 }
 
 /** Gathers the top-level items of microdata, and of RDFa, its near twin. */
 export default function collectMicrodata(): Collector<Thing[]> {
-  // Many pages mark a price without any item around it.
+  // Many pages mark a price without any product around it.
   const loose: Thing = { types: ['product'], properties: new Map() };
   const found: Thing[] = [loose];
   const scopes = new Map<Element | null, Thing>();
@@ -33,19 +42,44 @@ export default function collectMicrodata(): Collector<Thing[]> {
 
   function openScope(element: Element, properties: string[]): void {
     const { itemtype, typeof: rdfaType } = element.attributes;
-    const types = termsIn(itemtype ?? rdfaType);
-    const thing: Thing = { types, properties: new Map() };
+    const thing: Thing = {
+      types: termsIn(itemtype ?? rdfaType),
+      properties: new Map(),
+    };
     const owner = ownerOf(element);
-    const isOffer = types.some(type => type.endsWith('offer'));
-    const isInProduct = owner?.types.includes('product') ?? false;
-    const roles =
-      properties.length === 0 && isOffer && isInProduct
-        ? ['offers']
-        : properties;
-    if (isOffer || types.includes('product')) thing.isAside = isAside(element);
+    const isOffer = isOfType(thing, 'offer') || properties.includes('offers');
+    thing.isAside =
+      isOffer || isOfType(thing, 'product') ? isAside(element) : owner?.isAside;
     scopes.set(element, thing);
+    // Recommendations often sit inside the product, without one of their own.
+    if (isOffer && thing.isAside && !owner?.isAside) return;
+
+    const isUnnamedOffer =
+      isOffer && properties.length === 0 && isOfType(owner, 'product');
+    const roles = isUnnamedOffer ? ['offers'] : properties;
     if (!owner || roles.length === 0) found.push(thing);
     else roles.forEach(role => addValue(owner, role, thing));
+  }
+
+  function readProperty(
+    element: Element,
+    name: string,
+    askText: AskText,
+  ): void {
+    const isPrice = PRICE.test(name);
+    if (!isPrice && !LINK.test(name) && !TERM.test(name) && !LABEL.test(name))
+      return;
+    const scope = ownerOf(element);
+    const owner =
+      !scope || (isPrice && isOfType(scope, 'page')) ? loose : scope;
+    const isStray =
+      (isPrice || owner === loose) && !owner.isAside && isAside(element);
+    if (isStray || (isPrice && isStruck(element))) return;
+
+    const value = statedValue(element, name);
+    if (value) addValue(owner, name, value);
+    else if (!LINK.test(name))
+      askText(text => addValue(owner, name, text.trim()));
   }
 
   return {
@@ -60,28 +94,11 @@ export default function collectMicrodata(): Collector<Thing[]> {
       } = element.attributes;
       const opensScope = (itemscope ?? itemtype ?? rdfaType) !== undefined;
       if (!opensScope && !itemprop && !property) return;
-      // Open Graph borrows RDFa's attribute for words of its own.
-      const isOpenGraph = /^(og|product|twitter):/.test(property ?? '');
-      const properties = termsIn(itemprop ?? (isOpenGraph ? '' : property));
-      if (opensScope) {
-        openScope(element, properties);
-        return;
-      }
-
-      for (const name of properties) {
-        const isWanted =
-          TEXT_PROPERTIES.test(name) || LINK_PROPERTIES.test(name);
-        const isFormer = name.endsWith('price') && isStruck(element);
-        const owner =
-          isWanted &&
-          !isFormer &&
-          (ownerOf(element) ?? (!isAside(element) && loose));
-        if (owner) {
-          const value = statedValue(element, name);
-          if (value) addValue(owner, name, value);
-          else askText(text => addValue(owner, name, text.trim()));
-        }
-      }
+      const properties = termsIn(
+        itemprop ?? (OPEN_GRAPH.test(property ?? '') ? '' : property),
+      );
+      if (opensScope) openScope(element, properties);
+      else properties.forEach(name => readProperty(element, name, askText));
     },
   };
 }

@@ -35,6 +35,7 @@ export function collectJsonLd(): Collector<string[]> {
 
 function toValues(json: unknown, all: Thing[], depth: number): Value[] {
   if (typeof json === 'string' || typeof json === 'number') return [json];
+  if (typeof json === 'boolean') return [String(json)];
   if (typeof json !== 'object' || !json || depth > MAX_DEPTH) return [];
   if (Array.isArray(json)) {
     return json.flatMap(each => toValues(each, all, depth + 1));

@@ -1,5 +1,5 @@
 import { plainText } from '../html/text';
-import { textsOf, thingsOf, valuesOf } from './thing';
+import { imagesOf, textsOf, thingsOf, valuesOf } from './thing';
 import type { Thing } from './thing';
 
 /** A product that the page describes: its own, or one that it recommends. */
@@ -23,6 +23,7 @@ const LEADS = [
   '@graph',
   'about',
   'object',
+  'product',
   'itemreviewed',
   'maincontentofpage',
 ];
@@ -42,7 +43,7 @@ function toListing(thing: Thing, isMain: boolean): Listing {
   return {
     thing,
     name: plainText(textsIn('name')[0] ?? ''),
-    images: textsIn('image'),
+    images: subjects.flatMap(imagesOf),
     links: [
       ...textsIn('url', 'mainentityofpage'),
       ...thingsOf(thing, 'offers')

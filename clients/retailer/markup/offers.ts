@@ -7,7 +7,9 @@ export type Offer = {
   currency?: string;
   isUsed?: boolean;
   isSoldOut?: boolean;
-  /** For members, in bulk, or by weight: not what one visitor pays for one. */
+  /** Past its end date, or before its start. */
+  isOutOfDate?: boolean;
+  /** For members, in bulk, by weight or before tax: not what a visitor pays. */
   isConditional?: boolean;
   link?: string;
   sku?: string;
@@ -19,11 +21,12 @@ type Terms = Omit<Offer, 'price'>;
 
 const MAX_DEPTH = 4;
 const MAX_OFFERS = 250;
+const DAY_MS = 86_400_000;
 
 const USED = /used|refurbished|damaged/i;
 const SOLD_OUT = /^(outofstock|soldout|discontinued)$/;
 const NOT_THE_PRICE =
-  /list|strikethrough|s?rp$|minimumadvertised|invoice|regular|installment|downpayment|subscription|fee$|deliverycharge|paymentcharge/;
+  /list|strikethrough|s?rp$|minimumadvertised|invoice|installment|downpayment|subscription|fee$|deliverycharge|paymentcharge/;
 
 function isConditional(thing: Thing): boolean {
   const isBulk = thingsOf(thing, 'eligiblequantity').some(
@@ -34,7 +37,17 @@ function isConditional(thing: Thing): boolean {
     'referencequantity',
     'billingduration',
   ];
-  return isBulk || valuesOf(thing, ...conditions).length > 0;
+  const isBeforeTax = valuesOf(thing, 'valueaddedtaxincluded')[0] === 'false';
+  return isBulk || isBeforeTax || valuesOf(thing, ...conditions).length > 0;
+}
+
+function isOutOfDate(thing: Thing): boolean {
+  const [start = ''] = textsOf(thing, 'validfrom');
+  const [end = ''] = textsOf(thing, 'pricevaliduntil', 'validthrough');
+  // An end date holds through that day.
+  return (
+    Date.parse(start) > Date.now() || Date.parse(end) + DAY_MS < Date.now()
+  );
 }
 
 /** What the item says, over what the items around it said. */
@@ -48,18 +61,29 @@ function termsOf(thing: Thing, outer: Terms): Terms {
     isSoldOut: availability
       ? SOLD_OUT.test(termOf(availability))
       : outer.isSoldOut,
+    isOutOfDate: isOutOfDate(thing) || outer.isOutOfDate,
     isConditional: isConditional(thing) || outer.isConditional,
     link: textsOf(thing, 'url')[0] ?? outer.link,
     sku: textsOf(thing, 'sku')[0] ?? outer.sku,
   };
 }
 
-function isCurrent(specification: Thing): boolean {
-  const kinds = textsOf(specification, 'pricetype', 'pricecomponenttype').map(
-    termOf,
-  );
-  return ![...kinds, ...specification.types].some(kind =>
-    NOT_THE_PRICE.test(kind),
+function kindsOf(thing: Thing): string[] {
+  return [
+    ...textsOf(thing, 'pricetype', 'pricecomponenttype').map(termOf),
+    ...thing.types,
+  ];
+}
+
+function isCurrent(thing: Thing): boolean {
+  return !kindsOf(thing).some(kind => NOT_THE_PRICE.test(kind));
+}
+
+function isRunningSale(thing: Thing): boolean {
+  return (
+    kindsOf(thing).includes('saleprice') &&
+    !isOutOfDate(thing) &&
+    !isConditional(thing)
   );
 }
 
@@ -77,19 +101,20 @@ function toOffers(value: Value, terms: Terms): Offer[] {
 }
 
 /** The most specific prices stated in or under a product or an offer. */
-export function offersOf(
-  thing: Thing,
-  outer: Terms = {},
-  depth: number = 0,
-): Offer[] {
+export function offersOf(thing: Thing, outer: Terms = {}, depth = 0): Offer[] {
   if (depth > MAX_DEPTH) return [];
   const terms = termsOf(thing, outer);
-  const stated = (...properties: string[]): Offer[] =>
-    valuesOf(thing, ...properties).flatMap(value => toOffers(value, terms));
   const under = (things: Thing[]): Offer[] =>
     things
       .slice(0, MAX_OFFERS)
+      .filter(isCurrent)
       .flatMap(each => offersOf(each, terms, depth + 1));
+  // Later prices in one item belong to tiles and add-ons that have no item.
+  const stated = (...properties: string[]): Offer[] =>
+    valuesOf(thing, ...properties)
+      .flatMap(value => toOffers(value, terms))
+      .slice(0, 1);
+  const specifications = thingsOf(thing, 'pricespecification');
 
   const readings = [
     (): Offer[] =>
@@ -99,9 +124,9 @@ export function offersOf(
           offersOf(variant, { ...terms, variant }, depth + 1),
         ),
     (): Offer[] => under(thingsOf(thing, 'offers', 'offer', 'offerdetails')),
+    (): Offer[] => under(specifications.filter(isRunningSale)),
     (): Offer[] => stated('price'),
-    (): Offer[] =>
-      under(thingsOf(thing, 'pricespecification').filter(isCurrent)),
+    (): Offer[] => under(specifications),
     (): Offer[] => stated('lowprice', 'minprice'),
   ];
   for (const read of readings) {

@@ -1,20 +1,28 @@
-import { closest, labelsOf } from '../html/element';
+import { closest } from '../html/element';
 import type { Element } from '../html/element';
 
 const STRUCK_TAGS = new Set(['del', 's', 'strike']);
 const STRUCK_LABEL =
   /strike|line-through|crossed|barred|(?:^|[\s_-])(?:old|was|original|list|previous|compare(?:-at)?)[_-]*price(?![_-]*(?:wrap|container|box))|price[_-]*(?:old|was|original|before|compare)|\b(?:rrp|msrp|uvp)\b/i;
 const ASIDE_LABEL =
-  /related|recommend|up-?sell|cross-?sell|similar|recently|also-?(?:bought|like|viewed)|accessories|mini-?cart/i;
+  /related|recommend|up-?sell|cross-?sell|similar|recently|also-?(?:bought|like|viewed)|mini-?cart/i;
+
+/** "has-old-price" and "no-related" mark a wrapper, not the thing itself. */
+const STATE_LABEL = /(?:^|[\s_-])(?:has|with|no|show|hide)[_-]\S*/gi;
 
 /** A struck price's digits sit at most this far below what strikes them. */
 const STRIKE_LEVELS = 3;
+
+function rolesOf(element: Element): string {
+  const { class: classes = '', id = '' } = element.attributes;
+  return `${classes} ${id}`.replace(STATE_LABEL, '');
+}
 
 function strikes(element: Element): boolean {
   return (
     STRUCK_TAGS.has(element.tag) ||
     element.attributes['data-a-strike'] === 'true' ||
-    STRUCK_LABEL.test(`${labelsOf(element)} ${element.attributes.style ?? ''}`)
+    STRUCK_LABEL.test(`${rolesOf(element)} ${element.attributes.style ?? ''}`)
   );
 }
 
@@ -28,6 +36,6 @@ export function isAside(element: Element): boolean {
   const setsAside = (each: Element): boolean =>
     each.tag !== 'body' &&
     each.tag !== 'html' &&
-    (each.tag === 'aside' || ASIDE_LABEL.test(labelsOf(each)));
+    (each.tag === 'aside' || ASIDE_LABEL.test(rolesOf(each)));
   return closest(element.parent, setsAside) !== null;
 }

@@ -34,14 +34,20 @@ export function thingsOf(thing: Thing, ...properties: string[]): Thing[] {
   );
 }
 
-/** The properties' texts; a nested item stands for its link or its name. */
-export function textsOf(thing: Thing, ...properties: string[]): string[] {
-  return valuesOf(thing, ...properties)
+/** A nested item stands for its `inner` properties. */
+function textsIn(values: Value[], inner: string[]): string[] {
+  return values
     .flatMap(value =>
-      typeof value === 'object'
-        ? valuesOf(value, 'contenturl', 'url', '@id', 'name')
-        : value,
+      typeof value === 'object' ? valuesOf(value, ...inner) : value,
     )
     .flatMap(value => (typeof value === 'object' ? [] : String(value)))
     .filter(Boolean);
+}
+
+export function textsOf(thing: Thing, ...properties: string[]): string[] {
+  return textsIn(valuesOf(thing, ...properties), ['url', '@id', 'name']);
+}
+
+export function imagesOf(thing: Thing): string[] {
+  return textsIn(valuesOf(thing, 'image'), ['contenturl', 'url']);
 }
