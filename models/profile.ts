@@ -35,3 +35,17 @@ export const profileSchema = z.object({
 export type Pay = z.infer<typeof paySchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
 export type Profile = z.infer<typeof profileSchema>;
+
+/** Stands in until onboarding ends, and gives its Schedule step a start. */
+export const STARTER_PROFILE: Profile = {
+  payAmount: '1',
+  payPeriod: 'month',
+  isGross: false,
+  taxRatePct: '0',
+  currency: 'USD',
+  workDays: [1, 2, 3, 4, 5],
+  shiftStart: '09:00',
+  shiftEnd: '17:00',
+  breaks: [],
+  autoTrack: false,
+};

@@ -1,0 +1,168 @@
+import { secondsInWeek } from 'date-fns/constants';
+import creditBesideTimer from './creditBesideTimer';
+import { undecidedItem, waive } from './ledger';
+import { passedShiftEnd } from './longSession';
+import { closeRunning, runUntil } from './running';
+import { breaksIn, shiftAt } from './schedule';
+import {
+  record,
+  recordedSpans,
+  recordNew,
+  sessionsEndingAfter,
+  unrecord,
+} from './sessions';
+import { clip, overlaps, spanOf, subtract, totalSeconds } from './spans';
+import { stopAndHold } from './timerActions';
+import type { Action, Refusal } from './ledger';
+import type { Ledger } from '../models/ledger';
+import type { Instant, Moment, Span, Zone } from '../models/time';
+
+/** A larger step is a slip of the date picker rather than work. */
+const MOST_ADDED_SECONDS = secondsInWeek;
+
+/**
+ * Checks times that the user chose. Pickers know only minutes, so an overlap
+ * of less than one means "up to the neighbour" and is trimmed.
+ */
+function fit(
+  ledger: Ledger,
+  now: Instant,
+  span: Span,
+  old?: Span,
+): Span | Refusal {
+  if (span.end <= span.start) return 'endsBeforeStart';
+  if (span.end > now) return 'inFuture';
+  if (totalSeconds(subtract(span, old ? [old] : [])) > MOST_ADDED_SECONDS) {
+    return 'tooLong';
+  }
+  const taken = recordedSpans(ledger, span.start);
+  if (ledger.running) taken.push({ start: ledger.running.startedAt, end: now });
+  const [free, ...others] = subtract(span, taken);
+  return free &&
+    others.length === 0 &&
+    free.start - span.start < 60 &&
+    span.end - free.end < 60
+    ? free
+    : 'overlaps';
+}
+
+/** Time that a session already had keeps its breaks; new time gets today's. */
+function breaksOfAddedTime(ledger: Ledger, added: Span[], zone: Zone): Span[] {
+  return added.flatMap(span =>
+    clip(breaksIn(ledger.profile, span, zone), span),
+  );
+}
+
+export function addSession(itemId: string, chosen: Span): Action {
+  return (ledger, moment) => {
+    if (!undecidedItem(ledger, itemId)) return 'gone';
+    const span = fit(ledger, moment.now, chosen);
+    if (typeof span === 'string') return span;
+    return creditBesideTimer(ledger, moment, current =>
+      recordNew(current, {
+        itemId,
+        startedAt: span.start,
+        endedAt: span.end,
+        source: 'manual',
+        plannedEnd: null,
+        breaks: breaksOfAddedTime(ledger, [span], moment.zone),
+      }),
+    );
+  };
+}
+
+export function editSession(id: string, chosen: Span): Action {
+  return (ledger, moment) => {
+    const session = ledger.sessions.find(one => one.id === id);
+    if (!session) return 'gone';
+    const old = spanOf(session);
+    const span = fit(unrecord(ledger, [session]), moment.now, chosen, old);
+    if (typeof span === 'string') return span;
+
+    const added = breaksOfAddedTime(ledger, subtract(span, [old]), moment.zone);
+    const trimmed = waive(ledger, subtract(old, [span]), moment.now);
+    return creditBesideTimer(trimmed, moment, current =>
+      record(unrecord(current, [session]), {
+        ...session,
+        startedAt: span.start,
+        endedAt: span.end,
+        breaks: [...session.breaks, ...added],
+      }),
+    );
+  };
+}
+
+/** For a forgotten or premature Start: the timer keeps running. */
+export function moveRunningStart(start: Instant): Action {
+  return (ledger, { now, zone }) => {
+    const { running } = ledger;
+    if (!running) return 'gone';
+    if (start > now) return 'inFuture';
+    const old = { start: running.startedAt, end: now + 1 };
+    const chosen = { start, end: now + 1 };
+    const span = fit({ ...ledger, running: null }, now + 1, chosen, old);
+    if (typeof span === 'string') return span;
+
+    const breaks = [
+      ...clip(running.breaks, { start: old.start, end: Infinity }),
+      ...breaksOfAddedTime(ledger, subtract(span, [old]), zone),
+    ];
+    return {
+      ...waive(ledger, subtract(old, [span]), now),
+      running: { ...running, startedAt: span.start, breaks },
+    };
+  };
+}
+
+export function deleteSession(id: string): Action {
+  return (before, moment) => {
+    const wasRunning = before.running?.id === id;
+    const ledger = wasRunning ? stopAndHold(before, moment) : before;
+    const session = ledger.sessions.find(one => one.id === id);
+    if (!session) return wasRunning ? ledger : 'gone';
+    return waive(unrecord(ledger, [session]), [spanOf(session)], moment.now);
+  };
+}
+
+/** The shift's end that a manual session has run past: "End at 17:30". */
+export function overrunShiftEnd(
+  ledger: Ledger,
+  moment: Moment,
+): Instant | null {
+  const { running, profile } = ledger;
+  if (running?.source !== 'manual') return null;
+  const { session } = runUntil(ledger, running, moment);
+  return passedShiftEnd(profile, spanOf(session), moment.zone);
+}
+
+export function endAtShiftEnd(): Action {
+  return (ledger, moment) => {
+    const end = overrunShiftEnd(ledger, moment);
+    if (end === null) return 'gone';
+    const closed = closeRunning(ledger, { ...moment, now: end });
+    return waive(closed, [{ start: end, end: moment.now }], moment.now);
+  };
+}
+
+/** "Not working today". */
+export function discardShift(): Action {
+  return (before, moment) => {
+    const { running, profile } = before;
+    if (!running?.plannedEnd) return 'gone';
+    const ledger = stopAndHold(before, moment);
+    const { now } = moment;
+    // After a journey or a new schedule, only the planned end names the shift.
+    const siblings = sessionsEndingAfter(ledger, now - secondsInWeek).filter(
+      ({ plannedEnd }) => plannedEnd === running.plannedEnd,
+    );
+    const start = Math.min(
+      shiftAt(profile, moment)?.start ?? now,
+      ...siblings.map(({ startedAt }) => startedAt),
+    );
+    const shift = { start, end: now };
+    const discarded = sessionsEndingAfter(ledger, start).filter(
+      session => session.source === 'auto' && overlaps(spanOf(session), shift),
+    );
+    return waive(unrecord(ledger, discarded), [shift], now);
+  };
+}

@@ -1,0 +1,38 @@
+import { runUntil } from './running';
+import { breaksIn, shiftFrom, shiftMinutes } from './schedule';
+import { paidSpansOf, sessionsEndingAfter } from './sessions';
+import { clip, contains, merge } from './spans';
+import type { Ledger } from '../models/ledger';
+import type { Moment, Span } from '../models/time';
+
+export type ShiftOverview = {
+  shift: Span;
+  isCurrent: boolean;
+  breaks: Span[];
+  /** Paid time in this shift, on whichever item. */
+  tracked: Span[];
+};
+
+/** The current shift, or else the next. */
+export function shiftOverview(ledger: Ledger, moment: Moment): ShiftOverview {
+  const { profile, running } = ledger;
+  let shift = shiftFrom(profile, moment.now, moment.zone);
+  let breaks = breaksIn(profile, shift, moment.zone);
+  if (running?.plannedEnd && running.plannedEnd !== shift.end) {
+    // The phone has travelled, and the session keeps the shift that it began in.
+    const usualStart = running.plannedEnd - shiftMinutes(profile) * 60;
+    const start = Math.min(running.startedAt, usualStart);
+    shift = { start, end: running.plannedEnd };
+    breaks = running.breaks;
+  }
+  const tracked = [
+    ...sessionsEndingAfter(ledger, shift.start).flatMap(paidSpansOf),
+    ...(running ? runUntil(ledger, running, moment).paid : []),
+  ];
+  return {
+    shift,
+    isCurrent: contains(shift, moment.now),
+    breaks: merge(clip(breaks, shift)),
+    tracked: merge(clip(tracked, shift)),
+  };
+}
