@@ -1,0 +1,31 @@
+export type Saver = {
+  /** Resolves once the latest state is stored, or has failed to be. */
+  request: () => Promise<void>;
+  idle: () => Promise<void>;
+};
+
+/** Runs one save at a time, and folds the requests that wait into one. */
+export default function createSaver(
+  save: () => Promise<void>,
+  onResult: (failed: boolean) => void,
+): Saver {
+  let queue = Promise.resolve();
+  let isWaiting = false;
+
+  function request(): Promise<void> {
+    if (isWaiting) return queue;
+    isWaiting = true;
+    queue = queue
+      .then(() => {
+        isWaiting = false;
+        return save();
+      })
+      .then(
+        () => onResult(false),
+        () => onResult(true),
+      );
+    return queue;
+  }
+
+  return { request, idle: () => queue };
+}

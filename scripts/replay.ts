@@ -1,0 +1,30 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+import playScenario from './replay/playScenario';
+import readScenarios from './replay/scenario';
+
+async function replay(file: string | undefined): Promise<void> {
+  if (!file) throw new Error('Usage: npm run -s replay -- FILE');
+  const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '', file));
+  const json: unknown = JSON.parse(new TextDecoder().decode(bytes));
+
+  for (const scenario of readScenarios(json)) {
+    const observations = await playScenario(scenario);
+    console.log(JSON.stringify(observations));
+    scenario.steps.forEach((step, index) => {
+      const seen = observations[index];
+      if (step.expect === undefined || isDeepStrictEqual(seen, step.expect))
+        return;
+      console.error(
+        `${scenario.name}, step ${index + 1} (${step.do}): expected ${JSON.stringify(step.expect)}, observed ${JSON.stringify(seen)}`,
+      );
+      process.exitCode = 1;
+    });
+  }
+}
+
+replay(process.argv[2]).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 2;
+});

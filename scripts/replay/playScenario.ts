@@ -1,0 +1,124 @@
+import createAppStore from '../../context/createAppStore';
+import { decimalMarkOf } from '../../data/format';
+import {
+  activateItem,
+  addItem,
+  decideItem,
+  editItem,
+} from '../../data/itemActions';
+import { activeItem, isInOwnCurrency } from '../../data/ledger';
+import { answerLongSession } from '../../data/longSession';
+import { savePay, saveSchedule, setAutoTrack } from '../../data/profileActions';
+import { secondsEarned } from '../../data/progress';
+import { startTimer, stopTimer } from '../../data/timerActions';
+import { readPrice } from '../../data/typedAmount';
+import zoneNamed from '../../data/zone';
+import { accept } from '../../models/outcome';
+import memoryStorage from '../memoryStorage';
+import type { AppState, AppStore } from '../../context/createAppStore';
+import type { Action } from '../../data/ledger';
+import type { Item } from '../../models/item';
+import type { Ledger } from '../../models/ledger';
+import type { Scenario, Step } from './scenario';
+
+export type Observation = {
+  timer: 'auto' | 'manual' | null;
+  asking: boolean;
+  active: string | null;
+  items: Record<
+    string,
+    { state: Item['state']; needed: number | null; earned: number }
+  >;
+};
+
+function actionOf(step: Step, ledger: Ledger, locale: string): Action | null {
+  const idOf = (name: string): string =>
+    ledger.items.find(item => item.name === name)?.id ?? '';
+  switch (step.do) {
+    case 'add': {
+      const { currency } = ledger.profile;
+      const price = step.price
+        ? accept(step.price)
+        : readPrice(step.typed ?? '', currency, decimalMarkOf(locale));
+      const details = { name: step.item, currency, url: null, imageUrl: null };
+      return price.ok ? addItem({ ...details, price: price.value }) : null;
+    }
+    case 'start':
+      return startTimer(activeItem(ledger)?.id ?? '');
+    case 'stop':
+      return stopTimer();
+    case 'activate':
+      return activateItem(idOf(step.item));
+    case 'price': {
+      const { currency } = ledger.profile;
+      return editItem(idOf(step.item), { price: step.price, currency });
+    }
+    case 'pay':
+      return savePay(step.set);
+    case 'schedule':
+      return saveSchedule(step.set);
+    case 'autoTrack':
+      return setAutoTrack(step.on);
+    case 'answer':
+      return answerLongSession(step.keep);
+    case 'decide':
+      return decideItem(idOf(step.item), step.as);
+    default:
+      return null;
+  }
+}
+
+function observe({ ledger, moment }: AppState): Observation {
+  const items = [...ledger.items, ...ledger.history]
+    .sort((a, b) => Number(a.id) - Number(b.id))
+    .map(item => {
+      const showsHours =
+        item.closedAt !== null || isInOwnCurrency(item, ledger.profile);
+      const needed = showsHours ? item.neededSeconds : null;
+      const earned = secondsEarned(ledger, item, moment);
+      return [item.name, { state: item.state, needed, earned }] as const;
+    });
+  return {
+    timer: ledger.running?.source ?? null,
+    asking: ledger.questioned !== null,
+    active: activeItem(ledger)?.name ?? null,
+    items: Object.fromEntries(items),
+  };
+}
+
+/** Drives the real store and persistence, as a premium user. */
+export default async function playScenario({
+  zone,
+  locale = 'en-US',
+  profile,
+  steps,
+}: Scenario): Promise<Observation[]> {
+  const storage = memoryStorage();
+  let moment = { now: steps[0]?.at ?? 0, zone: zoneNamed(zone) };
+  const launch = async (): Promise<AppStore> => {
+    const launched = createAppStore(storage, () => moment);
+    await launched.getState().load();
+    return launched;
+  };
+
+  let store = await launch();
+  store.getState().onboard(profile);
+  store.getState().setEntitlement({
+    premium: true,
+    productId: 'lifetime',
+    expiresAt: null,
+    checkedAt: moment.now,
+  });
+
+  const observations: Observation[] = [];
+  for (const step of steps) {
+    await store.getState().whenSaved();
+    moment = { now: step.at, zone: zoneNamed(step.zone ?? moment.zone.name) };
+    if (step.do === 'relaunch') store = await launch();
+    store.getState().tick();
+    const action = actionOf(step, store.getState().ledger, locale);
+    if (action) store.getState().act(action);
+    observations.push(observe(store.getState()));
+  }
+  return observations;
+}

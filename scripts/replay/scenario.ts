@@ -1,0 +1,70 @@
+import * as z from 'zod/mini';
+import { amountSchema } from '../../models/currency';
+import { profileSchema } from '../../models/profile';
+import { instantSchema } from '../../models/time';
+
+z.config(z.locales.en());
+
+const zoneSchema = z.string().check(
+  z.refine(timeZone => {
+    try {
+      return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    } catch {
+      return false;
+    }
+  }, 'Unknown time zone'),
+);
+
+const every = {
+  at: instantSchema,
+  zone: z.optional(zoneSchema),
+  expect: z.optional(z.unknown()),
+};
+const item = z.string();
+
+const stepSchema = z.discriminatedUnion('do', [
+  z.object({ ...every, do: z.enum(['open', 'relaunch', 'start', 'stop']) }),
+  z.object({
+    ...every,
+    do: z.literal('add'),
+    item,
+    price: z.optional(amountSchema),
+    typed: z.optional(z.string()),
+  }),
+  z.object({ ...every, do: z.literal('activate'), item }),
+  z.object({ ...every, do: z.literal('price'), item, price: amountSchema }),
+  z.object({
+    ...every,
+    do: z.enum(['pay', 'schedule']),
+    set: z.partial(profileSchema),
+  }),
+  z.object({ ...every, do: z.literal('autoTrack'), on: z.boolean() }),
+  z.object({
+    ...every,
+    do: z.literal('answer'),
+    keep: z.union([z.enum(['all', 'none']), instantSchema]),
+  }),
+  z.object({
+    ...every,
+    do: z.literal('decide'),
+    item,
+    as: z.enum(['bought', 'skipped']),
+  }),
+]);
+
+const scenarioSchema = z.object({
+  name: z.string(),
+  zone: zoneSchema,
+  locale: z.optional(z.string()),
+  profile: profileSchema,
+  steps: z.array(stepSchema),
+});
+
+export type Step = z.infer<typeof stepSchema>;
+export type Scenario = z.infer<typeof scenarioSchema>;
+
+export default function readScenarios(json: unknown): Scenario[] {
+  const result = z.array(scenarioSchema).safeParse(json);
+  if (!result.success) throw new Error(z.prettifyError(result.error));
+  return result.data;
+}
