@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useStore } from 'zustand';
+import { readMoment } from '../clients/device';
+import { ACCENT_COLORS } from '../styles/theme';
+import createAppStore from './createAppStore';
+import type { Moment } from '../models/time';
+import type { AppState } from './createAppStore';
+
+export const appStore = createAppStore(AsyncStorage, readMoment);
+
+/** Selectors run on every tick: keep them cheap and their results stable. */
+export function useApp<Selected>(
+  select: (state: AppState) => Selected,
+): Selected {
+  return useStore(appStore, select);
+}
+
+export function useAccent(): string {
+  return useApp(({ settings }) => ACCENT_COLORS[settings.accent]);
+}
+
+/** The present, for what shows minutes: it renders again once a minute. */
+export function useMinuteMoment(): Moment {
+  useApp(({ moment }) => `${Math.floor(moment.now / 60)} ${moment.zone.name}`);
+  return appStore.getState().moment;
+}
