@@ -1,10 +1,58 @@
 /** Words for the widgets, the Live Activity and the notification. */
-const en = { addItem: 'Add an item' };
+const en = {
+  addItem: 'Add an item',
+  left: '{{hours}} left',
+  stopped: 'Timer stopped',
+  decide: 'Was it worth it?',
+  paid: 'Paid time',
+  paidAsOf: 'Paid time as of {{time}}',
+  break: 'Break {{start}}–{{end}}',
+  breakAt: 'Break at {{time}}',
+  countsFrom: 'Counting from {{time}}',
+  shiftEnds: 'Shift ends at {{time}}',
+  shiftEnded: 'Shift ended at {{time}}',
+  thenEarned: '{{first}} · earned by {{time}}',
+  thenShiftEnds: '{{first}} · shift ends at {{time}}',
+  noticeTitle: 'Earned: {{name}}',
+  channel: 'Earned items',
+};
 
 const glance: Record<'en' | 'fr' | 'de', typeof en> = {
   en,
-  fr: { addItem: 'Ajouter un article' },
-  de: { addItem: 'Wunsch hinzufügen' },
+  fr: {
+    addItem: 'Ajouter un article',
+    left: 'Encore {{hours}}',
+    stopped: 'Chrono arrêté',
+    decide: 'Ça en valait la peine\u00a0?',
+    paid: 'Temps payé',
+    paidAsOf: 'Temps payé à {{time}}',
+    break: 'Pause {{start}}–{{end}}',
+    breakAt: 'Pause à {{time}}',
+    countsFrom: 'Compté à partir de {{time}}',
+    shiftEnds: 'Fin du service à {{time}}',
+    shiftEnded: 'Service terminé à {{time}}',
+    thenEarned: '{{first}} · gagné d’ici {{time}}',
+    thenShiftEnds: '{{first}} · fin du service à {{time}}',
+    noticeTitle: 'Gagné\u00a0: {{name}}',
+    channel: 'Articles gagnés',
+  },
+  de: {
+    addItem: 'Wunsch hinzufügen',
+    left: 'Noch {{hours}}',
+    stopped: 'Timer gestoppt',
+    decide: 'War es das wert?',
+    paid: 'Bezahlte Zeit',
+    paidAsOf: 'Bezahlte Zeit bis {{time}}',
+    break: 'Pause {{start}}–{{end}}',
+    breakAt: 'Pause um {{time}}',
+    countsFrom: 'Zählt ab {{time}}',
+    shiftEnds: 'Schichtende um {{time}}',
+    shiftEnded: 'Schicht um {{time}} beendet',
+    thenEarned: '{{first}} · verdient bis {{time}}',
+    thenShiftEnds: '{{first}} · Schichtende um {{time}}',
+    noticeTitle: 'Verdient: {{name}}',
+    channel: 'Verdiente Wünsche',
+  },
 };
 
 export default glance;

@@ -1,0 +1,40 @@
+import { TurboModuleRegistry } from 'react-native';
+import notifyKit, {
+  AndroidImportance,
+  TriggerType,
+} from 'react-native-notify-kit';
+import type { Notifier } from '../../models/glance';
+
+const NOTICE_ID = 'earned';
+
+/** Local notifications. Null in Expo Go, which lacks the native module. */
+export default function openNotifier(): Notifier | null {
+  if (!TurboModuleRegistry.get('NotifeeApiModule')) return null;
+  return {
+    askPermission: async () => {
+      await notifyKit.requestPermission({ badge: false, carPlay: false });
+    },
+    schedule: async ({ at, title, body, channelName }) => {
+      // If the new one fails, the old one must not go off at the wrong time.
+      await notifyKit.cancelTriggerNotification(NOTICE_ID);
+      await notifyKit.createChannel({
+        id: NOTICE_ID,
+        name: channelName,
+        importance: AndroidImportance.HIGH,
+        sound: 'default',
+      });
+      await notifyKit.createTriggerNotification(
+        {
+          id: NOTICE_ID,
+          title,
+          body,
+          ios: { sound: 'default' },
+          android: { channelId: NOTICE_ID, smallIcon: 'notification_icon' },
+        },
+        { type: TriggerType.TIMESTAMP, timestamp: at * 1000 },
+      );
+    },
+    cancel: () => notifyKit.cancelTriggerNotification(NOTICE_ID),
+    withdraw: () => notifyKit.cancelDisplayedNotification(NOTICE_ID),
+  };
+}

@@ -1,0 +1,6 @@
+import type { Notifier } from '../../models/glance';
+
+/** A closed tab cannot notify without a push server. */
+export default function openNotifier(): Notifier | null {
+  return null;
+}
