@@ -15,6 +15,8 @@ const BRACKETS: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
 
 const WEB_SCHEME = /https?:\/\//i;
 const OTHER_SCHEME = /^[a-z][a-z\d+-]*:(?!\d+(?:[/?#]|$))./i;
+const INSIDE_OTHER_LINK =
+  /^(?!https?:)[a-z][a-z\d+-]*:(?!https?:)[^:]+https?:/i;
 const DOMAIN = /^([^./?#:@]+\.)+[a-z]{2,}(:\d+)?([/?#]|$)/i;
 const AUTHORITY =
   /^https?:\/\/(?:[^/?#]*@)?(?:\[[\da-f:.]+\]|(?:[\w\u00a1-\uffff-]+\.)*[\w\u00a1-\uffff-]+\.?)(?::(\d{1,5}))?(?:[/?#]|$)/i;
@@ -39,7 +41,9 @@ function withoutPunctuation(word: string): string {
 }
 
 function withScheme(words: string[]): string | undefined {
-  const word = words.find(each => WEB_SCHEME.test(each));
+  const word = words.find(
+    each => WEB_SCHEME.test(each) && !INSIDE_OTHER_LINK.test(each),
+  );
   return word
     ?.slice(word.search(WEB_SCHEME))
     .replace(WEB_SCHEME, scheme => scheme.toLowerCase());

@@ -1,18 +1,50 @@
 import { decodeHTMLAttribute } from 'entities/decode';
 
+/** Keeping every attribute of every element would be the largest cost. */
+const ATTRIBUTES = [
+  'action',
+  'class',
+  'content',
+  'data-a-dynamic-image',
+  'data-a-strike',
+  'data-old-hires',
+  'data-src',
+  'href',
+  'id',
+  'itemprop',
+  'itemscope',
+  'itemtype',
+  'name',
+  'property',
+  'rel',
+  'resource',
+  'src',
+  'style',
+  'type',
+  'typeof',
+  'value',
+] as const;
+
+export type AttributeName = (typeof ATTRIBUTES)[number];
+
 export type Element = {
   tag: string;
   /** As written: entities are decoded only in the few values that are used. */
-  attributes: Record<string, string | undefined>;
+  attributes: Partial<Record<AttributeName, string>>;
   parent: Element | null;
 };
+
+/** Swaps a parsed name for its constant, which is faster as a key. */
+export const KEPT_ATTRIBUTES = new Map<string, AttributeName>(
+  ATTRIBUTES.map(name => [name, name]),
+);
 
 /** Bounds the cost of a page that never closes its tags. */
 const MAX_ANCESTORS = 64;
 
 export function attributeOf(
   element: Element,
-  name: string,
+  name: AttributeName,
 ): string | undefined {
   const value = element.attributes[name];
   return value && decodeHTMLAttribute(value).trim();

@@ -1,4 +1,5 @@
 import { Parser } from 'htmlparser2';
+import { KEPT_ATTRIBUTES } from './element';
 import { decoderFor } from './page';
 import type { Pace } from './createPacer';
 import type { Element } from './element';
@@ -26,6 +27,7 @@ const MAX_PIECES = 1000;
 
 function createParser(visitors: Visitor[]): Parser {
   let current: Element | null = null;
+  let opened: Element | null = null;
   const requests: TextRequest[] = [];
   let pieces: string[] = [];
 
@@ -34,19 +36,33 @@ function createParser(visitors: Visitor[]): Parser {
     requests.push({ element: current, firstPiece: pieces.length, receive });
   };
 
+  /** An element's attributes are complete once anything else arrives. */
+  function visitOpened(): void {
+    if (!opened) return;
+    for (const visit of visitors) visit(opened, askText);
+    opened = null;
+  }
+
   return new Parser(
     {
-      onopentag(tag, attributes) {
-        current = { tag, attributes, parent: current };
-        for (const visit of visitors) visit(current, askText);
+      onopentagname(tag) {
+        visitOpened();
+        current = { tag, attributes: {}, parent: current };
+        opened = current;
+      },
+      onattribute(name, value) {
+        const kept = KEPT_ATTRIBUTES.get(name);
+        if (kept && opened) opened.attributes[kept] ??= value;
       },
       ontext(text) {
+        visitOpened();
         const request = requests[requests.length - 1];
         if (!request) return;
         const isCode = current?.tag === 'script' || current?.tag === 'style';
         if (!isCode || request.element === current) pieces.push(text);
       },
       onclosetag() {
+        visitOpened();
         let request = requests[requests.length - 1];
         while (request?.element === current) {
           const { firstPiece, receive } = request;

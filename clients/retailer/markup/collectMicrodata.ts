@@ -2,7 +2,7 @@ import { attributeOf, closest } from '../html/element';
 import { isAside, isStruck } from './roles';
 import { addValue, termOf } from './thing';
 import type { Thing } from './thing';
-import type { Element } from '../html/element';
+import type { AttributeName, Element } from '../html/element';
 import type { AskText, Collector } from '../html/walkPage';
 
 const LINK = /^(url|contenturl|image)$/;
@@ -18,7 +18,7 @@ function termsIn(list: string | undefined): string[] {
 }
 
 function statedValue(element: Element, property: string): string | undefined {
-  const sources =
+  const sources: AttributeName[] =
     LINK.test(property) || TERM.test(property)
       ? ['content', 'href', 'resource', 'data-src', 'src']
       : ['content', 'value'];
