@@ -1,0 +1,41 @@
+import { addItem } from '../data/itemActions';
+import { emptyLedger } from '../data/ledger';
+import { secondsEarned } from '../data/progress';
+import { perform, settle } from '../data/settle';
+import { spanOf } from '../data/spans';
+import zoneNamed from '../data/zone';
+import { at, costing } from './week';
+
+/**
+ * A ledger under a set clock. Its items are added on Monday at 00:00, cost the
+ * given hours, and have the ids '1', '2' and so on.
+ */
+export default function timeline(profile, ...hours) {
+  const user = {
+    moment: { now: at('Mon 00:00'), zone: zoneNamed('Europe/Berlin') },
+    ledger: emptyLedger(profile, at('Mon 00:00')),
+
+    /** Opens the app at that time. */
+    at(time, zone = user.moment.zone.name) {
+      user.moment = { now: at(time), zone: zoneNamed(zone) };
+      user.ledger = settle(user.ledger, user.moment);
+      return user;
+    },
+    does(action) {
+      const result = perform(user.ledger, user.moment, action);
+      if (typeof result === 'string') throw new Error(`Refused: ${result}`);
+      user.ledger = result;
+      return user;
+    },
+    tries: action => perform(user.ledger, user.moment, action),
+    item: (id = '1') =>
+      [...user.ledger.items, ...user.ledger.history].find(
+        item => item.id === id,
+      ),
+    earned: (id = '1') =>
+      secondsEarned(user.ledger, user.item(id), user.moment),
+    sessionSpans: () => user.ledger.sessions.map(spanOf),
+  };
+  hours.forEach(cost => user.does(addItem(costing(cost))));
+  return user;
+}

@@ -1,0 +1,51 @@
+// Readable times in the week from Monday 11 January 2027, on Berlin's clock.
+const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const MONDAY = Date.parse('2027-01-11T00:00:00+01:00') / 1000;
+
+export const MINUTE = 60;
+export const HOUR = 3600;
+export const DAY = 24 * HOUR;
+
+/** "Tue 09:30", "Tue 09:30:15", a week later "Tue+1 09:30", or ISO. */
+export function at(time) {
+  if (typeof time === 'number') return time;
+  const parts = /^(\w{3})([+-]\d+)? (\d\d):(\d\d)(?::(\d\d))?$/.exec(time);
+  if (!parts) return Date.parse(time) / 1000;
+  const [weeks, hours, minutes, seconds] = parts.slice(2).map(n => +(n ?? 0));
+  const days = DAYS.indexOf(parts[1]) + 7 * weeks;
+  return MONDAY + days * DAY + hours * HOUR + minutes * MINUTE + seconds;
+}
+
+export const span = (start, end) => ({ start: at(start), end: at(end) });
+
+/** Pays 36 an hour, so that a cent is a second. */
+export const DAY_WORKER = {
+  payAmount: '36',
+  payPeriod: 'hour',
+  isGross: false,
+  taxRatePct: '0',
+  currency: 'EUR',
+  workDays: [1, 2, 3, 4, 5],
+  shiftStart: '09:00',
+  shiftEnd: '17:30',
+  breaks: [{ start: '12:00', minutes: 30 }],
+  autoTrack: false,
+};
+
+export const AUTO_DAY_WORKER = { ...DAY_WORKER, autoTrack: true };
+
+export const NIGHT_NURSE = {
+  ...AUTO_DAY_WORKER,
+  shiftStart: '22:00',
+  shiftEnd: '06:00',
+  breaks: [{ start: '02:00', minutes: 30 }],
+};
+
+/** Details of an item that costs so many hours at 36 an hour. */
+export const costing = (hours, name = 'Bike') => ({
+  name,
+  price: String(Math.round(hours * HOUR) / 100),
+  currency: 'EUR',
+  url: null,
+  imageUrl: null,
+});
