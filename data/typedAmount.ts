@@ -27,6 +27,8 @@ const MAX_WHOLE_DIGITS = 12;
 const PAY_DECIMALS = 4;
 
 const DIRECTION_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\u061c]/g;
+// Folded into plain digits, the raised cents of "19⁹⁹" would read as 1999.
+const RAISED_OR_LOWERED_DIGITS = /[²³¹⁰⁴-⁹₀-₉]/;
 const CLOSING_MARK = /(\d)(?:[.,]\s?[-–—]{1,2}|[.,]|[:/]-)$/;
 const WESTERN_GROUPS = /^[1-9]\d{0,2}(_\d{3})+$/;
 const INDIAN_GROUPS = /^[1-9]\d?(_\d{2})+_\d{3}$/;
@@ -114,10 +116,16 @@ function readSigned(
   rules: NumberRules,
 ): Reading {
   if (typed.trim().length > MAX_TYPED_LENGTH) {
-    return refuse({ cause: 'tooLarge' });
+    return refuse({ cause: /^[\d.,'\s]+$/.test(typed) ? 'tooLarge' : 'text' });
   }
+  if (RAISED_OR_LOWERED_DIGITS.test(typed)) return refuse({ cause: 'text' });
   const text = withoutSigns(plainText(typed), signs);
   return text ? readNumber(text, rules) : refuse({ cause: 'empty' });
+}
+
+/** Whether a number was found, be it a usable one or not. */
+function isNumber(reading: Reading): boolean {
+  return reading.ok || !['text', 'empty'].includes(reading.problem.cause);
 }
 
 function readMoney(
@@ -134,7 +142,9 @@ function readMoney(
   }
   const hasOtherSign =
     reading.problem.cause === 'text' &&
-    CURRENCY_CODES.some(other => readSigned(typed, signsOf(other), rules).ok);
+    CURRENCY_CODES.some(other =>
+      isNumber(readSigned(typed, signsOf(other), rules)),
+    );
   return hasOtherSign ? refuse({ cause: 'otherCurrency', currency }) : reading;
 }
 
@@ -160,11 +170,12 @@ export function readQuantity(
   units: string[],
   maxDecimals: number,
 ): Reading {
-  // No rate or length reaches a thousand, so "7,125" cannot be grouped.
-  const decimal = typed.replace(/([.,]\d{3})(?!\d)/, '$10');
-  return readSigned(decimal, units, {
+  const hasDecimals = maxDecimals > 0;
+  // No rate reaches a thousand, so a zero is added to keep "7,125" a fraction.
+  const text = hasDecimals ? typed.replace(/[.,]\d{3}(?!\d)/, '$&0') : typed;
+  return readSigned(text, units, {
     decimalMark: '.',
-    hasDecimals: true,
+    hasDecimals,
     maxDecimals,
   });
 }
