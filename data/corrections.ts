@@ -3,18 +3,13 @@ import creditBesideTimer from './creditBesideTimer';
 import { undecidedItem, waive } from './ledger';
 import { passedShiftEnd } from './longSession';
 import { closeRunning, runUntil } from './running';
-import { breaksIn, shiftAt } from './schedule';
-import {
-  record,
-  recordedSpans,
-  recordNew,
-  sessionsEndingAfter,
-  unrecord,
-} from './sessions';
+import { breaksIn, shiftAt, shiftEndingAt } from './schedule';
+import { record, recordedSpans, recordNew, unrecord } from './sessions';
 import { clip, overlaps, spanOf, subtract, totalSeconds } from './spans';
 import { stopAndHold } from './timerActions';
 import type { Action, Refusal } from './ledger';
 import type { Ledger } from '../models/ledger';
+import type { Session } from '../models/session';
 import type { Instant, Moment, Span, Zone } from '../models/time';
 
 /** A larger step is a slip of the date picker rather than work. */
@@ -103,9 +98,11 @@ export function moveRunningStart(start: Instant): Action {
     const span = fit({ ...ledger, running: null }, now + 1, chosen, old);
     if (typeof span === 'string') return span;
 
+    // Under a clock that was set back, the added time reaches beyond now.
+    const added = { start: span.start, end: old.start };
     const breaks = [
       ...clip(running.breaks, { start: old.start, end: Infinity }),
-      ...breaksOfAddedTime(ledger, subtract(span, [old]), zone),
+      ...breaksOfAddedTime(ledger, [added], zone),
     ];
     return {
       ...waive(ledger, subtract(old, [span]), now),
@@ -114,13 +111,21 @@ export function moveRunningStart(start: Instant): Action {
   };
 }
 
+function discard(ledger: Ledger, sessions: Session[], now: Instant): Ledger {
+  return waive(unrecord(ledger, sessions), sessions.map(spanOf), now);
+}
+
 export function deleteSession(id: string): Action {
-  return (before, moment) => {
-    const wasRunning = before.running?.id === id;
-    const ledger = wasRunning ? stopAndHold(before, moment) : before;
+  return (ledger, moment) => {
+    if (ledger.running?.id === id) {
+      // Closing may cut the session into several around recorded ones.
+      const stopped = stopAndHold(ledger, moment);
+      const others = new Set(ledger.sessions);
+      const pieces = stopped.sessions.filter(one => !others.has(one));
+      return discard(stopped, pieces, moment.now);
+    }
     const session = ledger.sessions.find(one => one.id === id);
-    if (!session) return wasRunning ? ledger : 'gone';
-    return waive(unrecord(ledger, [session]), [spanOf(session)], moment.now);
+    return session ? discard(ledger, [session], moment.now) : 'gone';
   };
 }
 
@@ -144,25 +149,30 @@ export function endAtShiftEnd(): Action {
   };
 }
 
+function isAutoSessionOf(shift: Span, session: Session, now: Instant): boolean {
+  const { plannedEnd, startedAt } = session;
+  if (plannedEnd === null) return false;
+  if (plannedEnd === shift.end) return true;
+  // It opened under another schedule or zone, perhaps in a shift that is over.
+  return (
+    overlaps(spanOf(session), shift) &&
+    (plannedEnd > now || startedAt >= shift.start)
+  );
+}
+
 /** "Not working today". */
 export function discardShift(): Action {
   return (before, moment) => {
     const { running, profile } = before;
     if (!running?.plannedEnd) return 'gone';
+    const { now, zone } = moment;
+    const shift = shiftEndingAt(profile, running.plannedEnd, zone);
     const ledger = stopAndHold(before, moment);
-    const { now } = moment;
-    // After a journey or a new schedule, only the planned end names the shift.
-    const siblings = sessionsEndingAfter(ledger, now - secondsInWeek).filter(
-      ({ plannedEnd }) => plannedEnd === running.plannedEnd,
+    const discarded = ledger.sessions.filter(session =>
+      isAutoSessionOf(shift, session, now),
     );
-    const start = Math.min(
-      shiftAt(profile, moment)?.start ?? now,
-      ...siblings.map(({ startedAt }) => startedAt),
-    );
-    const shift = { start, end: now };
-    const discarded = sessionsEndingAfter(ledger, start).filter(
-      session => session.source === 'auto' && overlaps(spanOf(session), shift),
-    );
-    return waive(unrecord(ledger, discarded), [shift], now);
+    // After a journey, offers follow the shift in the new zone.
+    const start = Math.min(shift.start, shiftAt(profile, moment)?.start ?? now);
+    return waive(discard(ledger, discarded, now), [{ start, end: now }], now);
   };
 }

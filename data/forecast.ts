@@ -9,7 +9,8 @@ import {
   scheduledPaidSpans,
   shiftAt,
 } from './schedule';
-import { instantReaching, totalSeconds } from './spans';
+import { recordedSpans } from './sessions';
+import { instantReaching, overlaps, subtract, totalSeconds } from './spans';
 import type { Item } from '../models/item';
 import type { Ledger } from '../models/ledger';
 import type { Schedule } from '../models/profile';
@@ -22,24 +23,29 @@ export type Forecast = Instant | 'beyondLimit';
 export const FORECAST_LIMIT_YEARS = 100;
 
 function workThrough(
-  schedule: Schedule,
+  ledger: Ledger,
   from: Instant,
   seconds: number,
   zone: Zone,
 ): Forecast {
-  const weekly = paidSecondsPerWeek(schedule);
+  const weekly = paidSecondsPerWeek(ledger.profile);
   if (seconds > weekly * 52 * FORECAST_LIMIT_YEARS) return 'beyondLimit';
+  // After the clock was set back, some of the time ahead has counted already.
+  const counted = recordedSpans(ledger, from).filter(({ end }) => end > from);
   let left = seconds;
   for (let start = from; ; start += secondsInWeek) {
-    const end = start + secondsInWeek;
+    const week = { start, end: start + secondsInWeek };
     // Away from a clock change, any seven days pay the same.
     const isPlainWeek =
       zone.offsetAt(start - 2 * secondsInDay) ===
-      zone.offsetAt(end + 2 * secondsInDay);
+        zone.offsetAt(week.end + 2 * secondsInDay) &&
+      !counted.some(span => overlaps(span, week));
     if (isPlainWeek && left > weekly) {
       left -= weekly;
     } else {
-      const paid = scheduledPaidSpans(schedule, { start, end }, zone);
+      const paid = scheduledPaidSpans(ledger.profile, week, zone).flatMap(
+        span => subtract(span, counted),
+      );
       const earnedAt = instantReaching(paid, left);
       if (earnedAt !== null) return earnedAt;
       left -= totalSeconds(paid);
@@ -54,7 +60,7 @@ export function forecastSeconds(
   { now, zone }: Moment,
 ): Forecast {
   const from = ledger.hold && isOnHold(ledger, now) ? ledger.hold.end : now;
-  return workThrough(ledger.profile, from, seconds, zone);
+  return workThrough(ledger, from, seconds, zone);
 }
 
 function forecastRunning(
@@ -64,13 +70,16 @@ function forecastRunning(
   moment: Moment,
 ): Forecast {
   const { zone } = moment;
-  const shiftEnd = running.plannedEnd ?? shiftAt(ledger.profile, moment)?.end;
-  const end = shiftEnd ?? moment.now;
+  // A session counts nothing before its start, even if the clock is behind it.
+  const now = Math.max(moment.now, running.startedAt);
+  const shiftEnd =
+    running.plannedEnd ?? shiftAt(ledger.profile, { now, zone })?.end;
+  const end = shiftEnd ?? now;
   const run = runUntil(ledger, running, { now: end, zone });
   // Outside a shift, a manual session has no end to expect but its earning.
   const { earnedAt } = shiftEnd ? run : runAhead(ledger, running, zone);
   const left = secondsLeft(item, item.earnedSeconds + totalSeconds(run.paid));
-  return earnedAt ?? workThrough(ledger.profile, end, left, zone);
+  return earnedAt ?? workThrough(ledger, end, left, zone);
 }
 
 /** Null for an item that is earned or in another currency. */

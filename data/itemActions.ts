@@ -48,11 +48,14 @@ export function editItem(id: string, details: Partial<ItemDetails>): Action {
   return (ledger, moment) => {
     const before = undecidedItem(ledger, id);
     if (!before) return 'gone';
+    const { price = before.price, currency = before.currency } = details;
+    if (currency !== before.currency && currency !== ledger.profile.currency) {
+      return 'otherCurrency';
+    }
     const edit = (current: Ledger): Ledger =>
       updateItem(current, id, item =>
         reprice({ ...item, ...details }, ledger.profile),
       );
-    const { price = before.price } = details;
     return ledger.running?.itemId === id && price !== before.price
       ? changeMidSession(ledger, moment, edit)
       : edit(ledger);

@@ -88,3 +88,18 @@ export function shiftFrom(schedule: Schedule, from: Instant, zone: Zone): Span {
     shiftsIn(schedule, week, zone)[0] ?? shiftFrom(schedule, week.end, zone)
   );
 }
+
+/** The shift of an auto session, which keeps its end when the phone travels. */
+export function shiftEndingAt(
+  schedule: Schedule,
+  end: Instant,
+  zone: Zone,
+): Span {
+  const lastSecond = { start: end - 1, end };
+  return (
+    shiftsIn(schedule, lastSecond, zone).find(shift => shift.end === end) ?? {
+      start: end - shiftMinutes(schedule) * 60,
+      end,
+    }
+  );
+}

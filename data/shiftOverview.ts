@@ -1,5 +1,5 @@
 import { runUntil } from './running';
-import { breaksIn, shiftFrom, shiftMinutes } from './schedule';
+import { breaksIn, shiftEndingAt, shiftFrom } from './schedule';
 import { paidSpansOf, sessionsEndingAfter } from './sessions';
 import { clip, contains, merge } from './spans';
 import type { Ledger } from '../models/ledger';
@@ -20,9 +20,8 @@ export function shiftOverview(ledger: Ledger, moment: Moment): ShiftOverview {
   let breaks = breaksIn(profile, shift, moment.zone);
   if (running?.plannedEnd && running.plannedEnd !== shift.end) {
     // The phone has travelled, and the session keeps the shift that it began in.
-    const usualStart = running.plannedEnd - shiftMinutes(profile) * 60;
-    const start = Math.min(running.startedAt, usualStart);
-    shift = { start, end: running.plannedEnd };
+    const own = shiftEndingAt(profile, running.plannedEnd, moment.zone);
+    shift = { ...own, start: Math.min(running.startedAt, own.start) };
     breaks = running.breaks;
   }
   const tracked = [

@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import { holdUntil, liftHold } from './hold';
 import { withActiveItem } from './itemActions';
 import { isEarned, isInOwnCurrency, undecidedItem } from './ledger';
@@ -33,8 +34,12 @@ export function startTimer(itemId: string): Action {
 }
 
 export function stopAndHold(ledger: Ledger, moment: Moment): Ledger {
-  if (!ledger.running) return ledger;
-  const end = ledger.running.plannedEnd ?? shiftAt(ledger.profile, moment)?.end;
+  const { running, profile } = ledger;
+  if (!running) return ledger;
+  // A session opened under a clock that ran days ahead must not hold those days.
+  const isFarAhead = running.startedAt - moment.now > secondsInDay;
+  const plannedEnd = isFarAhead ? null : running.plannedEnd;
+  const end = plannedEnd ?? shiftAt(profile, moment)?.end;
   const stopped = closeRunning(ledger, moment);
   return end === undefined ? stopped : holdUntil(stopped, moment.now, end);
 }

@@ -40,11 +40,16 @@ function offsetReader(name: string): OffsetReader {
   }
 }
 
-function surveyStretch(index: number, readOffset: OffsetReader): Stretch {
+/** Takes the offsets at its ends from its neighbours, where they are known. */
+function surveyStretch(
+  index: number,
+  known: Record<number, Stretch>,
+  readOffset: OffsetReader,
+): Stretch {
   let early = index * STRETCH_SECONDS;
   let late = early + STRETCH_SECONDS;
-  const before = readOffset(early);
-  const after = readOffset(late);
+  const before = known[index - 1]?.after ?? readOffset(early);
+  const after = known[index + 1]?.before ?? readOffset(late);
   while (before !== after && late - early > QUARTER_HOUR) {
     const middle =
       early + Math.floor((late - early) / QUARTER_HOUR / 2) * QUARTER_HOUR;
@@ -65,7 +70,7 @@ export default function zoneNamed(name: string): Zone {
   const stretches: Record<number, Stretch> = {};
   const offsetAt: OffsetReader = instant => {
     const index = Math.floor(instant / STRETCH_SECONDS);
-    stretches[index] ??= surveyStretch(index, readOffset);
+    stretches[index] ??= surveyStretch(index, stretches, readOffset);
     const { before, after, changesAt } = stretches[index];
     return instant < changesAt ? before : after;
   };
