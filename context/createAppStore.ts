@@ -37,6 +37,7 @@ export type AppState = SavedData & {
   onboard: (profile: Profile) => void;
   changeSettings: (change: Partial<Settings>) => void;
   setEntitlement: (entitlement: Entitlement) => void;
+  /** If it fails, it is flagged and retried like any save. */
   eraseAll: () => Promise<void>;
   retrySave: () => Promise<void>;
   whenSaved: () => Promise<void>;
@@ -63,11 +64,18 @@ export default function createAppStore(
   return createStore<AppState>((set, get) => {
     let lastSaveAt = 0;
     let cachedEntitlement: Entitlement | null = null;
+    let isEraseDue = false;
+    let loading: Promise<void> | null = null;
 
     const saver = createSaver(
       async () => {
-        const { ledger, settings, entitlement, moment } = get();
-        lastSaveAt = moment.now;
+        lastSaveAt = get().moment.now;
+        if (isEraseDue) {
+          await archive.erase();
+          isEraseDue = false;
+          cachedEntitlement = null;
+        }
+        const { ledger, settings, entitlement } = get();
         await archive.save({ ledger, settings });
         if (entitlement && entitlement !== cachedEntitlement) {
           await writeEntitlement(storage, entitlement);
@@ -79,17 +87,41 @@ export default function createAppStore(
       },
     );
 
+    // Saves start later and read the state then. They are asked for first, so
+    // that a listener that throws cannot prevent one.
     function commit(change: Partial<AppState>): void {
       if (get().phase !== 'ready') return;
-      set(change);
       saver.request();
+      set(change);
     }
 
-    function open(data: SavedData): void {
+    function open(data: SavedData, mustSave: boolean): void {
       const moment = readMoment();
       const ledger = settle(data.ledger, moment);
+      if (mustSave || ledger !== data.ledger) saver.request();
       set({ ...data, ledger, moment, phase: 'ready', blocked: null });
-      if (ledger !== data.ledger) saver.request();
+    }
+
+    async function load(): Promise<void> {
+      set({ phase: 'loading', undoable: null });
+      await saver.idle();
+      const { ledger, settings, saveFailed } = get();
+      // What could not be saved is newer than anything that could be loaded.
+      if (saveFailed) return open({ ledger, settings }, true);
+
+      const [loaded, entitlement] = await Promise.all([
+        archive.load(),
+        readEntitlement(storage),
+      ]);
+      isEraseDue = loaded.kind === 'halfErased';
+      cachedEntitlement = isEraseDue ? null : entitlement;
+      set({ entitlement: cachedEntitlement });
+      if (loaded.kind === 'blocked') {
+        return set({ phase: 'blocked', blocked: loaded });
+      }
+      return loaded.kind === 'opened'
+        ? open(loaded.data, loaded.isUntidy)
+        : open(blankData(), isEraseDue);
     }
 
     return {
@@ -101,19 +133,12 @@ export default function createAppStore(
       saveFailed: false,
       undoable: null,
 
-      load: async () => {
-        set({ phase: 'loading', undoable: null });
-        await saver.idle();
-        const [loaded, entitlement] = await Promise.all([
-          archive.load(),
-          readEntitlement(storage),
-        ]);
-        cachedEntitlement = entitlement;
-        set({ entitlement });
-        if (loaded.kind === 'blocked')
-          set({ phase: 'blocked', blocked: loaded });
-        else open(loaded.kind === 'opened' ? loaded.data : blankData());
-        if (loaded.kind === 'opened' && loaded.spareIsBehind) saver.request();
+      load: () => {
+        // Of two loads at once, the later would undo what followed the earlier.
+        loading ??= load().finally(() => {
+          loading = null;
+        });
+        return loading;
       },
 
       recover: async data => {
@@ -125,8 +150,8 @@ export default function createAppStore(
           set({ phase: 'blocked' });
           throw error;
         }
-        open(data ?? blankData());
-        await saver.request();
+        open(data ?? blankData(), true);
+        await saver.idle();
       },
 
       tick: () => {
@@ -175,12 +200,16 @@ export default function createAppStore(
       setEntitlement: entitlement => commit({ entitlement }),
 
       eraseAll: async () => {
+        if (get().phase !== 'ready') return;
+        isEraseDue = true;
         commit({ ...blankData(), entitlement: null, undoable: null });
         await saver.idle();
-        await archive.removeExtras();
       },
 
-      retrySave: saver.request,
+      retrySave: async () => {
+        if (get().phase === 'ready') await saver.request();
+      },
+
       whenSaved: saver.idle,
     };
   });

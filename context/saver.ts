@@ -15,15 +15,15 @@ export default function createSaver(
   function request(): Promise<void> {
     if (isWaiting) return queue;
     isWaiting = true;
-    queue = queue
-      .then(() => {
-        isWaiting = false;
-        return save();
-      })
-      .then(
-        () => onResult(false),
-        () => onResult(true),
-      );
+    const run = (): Promise<void> => {
+      isWaiting = false;
+      return save();
+    };
+    // Also after a rejection, so that a listener that threw does not end saving.
+    queue = queue.then(run, run).then(
+      () => onResult(false),
+      () => onResult(true),
+    );
     return queue;
   }
 

@@ -1,76 +1,88 @@
 import { readCopy, setCopyAside, writeCopy } from './copy';
+import eraseEverything from './eraseEverything';
 import { encodeHead, encodeRows, paginate } from './format';
-import {
-  ENTITLEMENT,
-  HEAD,
-  keysUnder,
-  MAIN_COPY,
-  removeKeys,
-  SET_ASIDE,
-  SPARE_COPY,
-} from './keys';
+import { ERASING, HEAD, isUnder, MAIN_COPY, SPARE_COPY } from './keys';
 import type { LoadTrouble, SavedData } from '../models/savedData';
 import type { Page } from './format';
 import type { KeyValueStore } from './keys';
 
 export type Loaded =
   | { kind: 'empty' }
-  | { kind: 'opened'; data: SavedData; spareIsBehind: boolean }
+  | { kind: 'halfErased' }
+  /** Untidy data was left by an interrupted save, which the next completes. */
+  | { kind: 'opened'; data: SavedData; isUntidy: boolean }
   | { kind: 'blocked'; trouble: LoadTrouble; lastGood: SavedData | null };
 
+/** One call at a time: the caller waits for each before the next. */
 export type Archive = {
+  /** Writes nothing. */
   load: () => Promise<Loaded>;
-  /** One at a time: the caller waits for each save before the next. */
   save: (data: SavedData) => Promise<void>;
   /** Makes room for saving after a blocked load, and keeps the bytes. */
   setAside: (options: { keepSpare: boolean }) => Promise<void>;
-  /** Removes all that a save does not replace. */
-  removeExtras: () => Promise<void>;
+  erase: () => Promise<void>;
 };
 
 export default function createArchive(store: KeyValueStore): Archive {
-  let stored: Page[] = [];
+  // The pages that each copy is known to hold. A key that merely has a page's
+  // name may be left over from other data.
+  let inMain: Page[] = [];
+  let inSpare: Page[] = [];
   let revision = 0;
 
   async function load(): Promise<Loaded> {
-    const main = await readCopy(store, MAIN_COPY);
+    const [keys, spareHead, main] = await Promise.all([
+      store.getAllKeys().catch((): string[] => []),
+      store.getItem(SPARE_COPY + HEAD).catch(() => null),
+      readCopy(store, MAIN_COPY),
+    ]);
+    inMain = [];
+    inSpare = [];
+    if (keys.includes(ERASING)) return { kind: 'halfErased' };
+
     if (main.ok) {
-      ({ pages: stored, revision } = main.value);
-      const spareHead = await store
-        .getItem(SPARE_COPY + HEAD)
-        .catch(() => null);
-      const spareIsBehind = spareHead !== main.value.headText;
-      return { kind: 'opened', data: main.value.data, spareIsBehind };
+      const { data, pages, headText } = main.value;
+      const copyKeys = keys.filter(isUnder(MAIN_COPY, SPARE_COPY));
+      const isLevel = spareHead === headText;
+      inMain = pages;
+      if (isLevel) inSpare = pages;
+      revision = main.value.revision;
+      const isUntidy = !isLevel || copyKeys.length !== 2 * (pages.length + 1);
+      return { kind: 'opened', data, isUntidy };
     }
 
     const spare = await readCopy(store, SPARE_COPY);
-    const { problem } = main;
-    if (problem === 'absent' && !spare.ok && spare.problem === 'absent') {
-      return { kind: 'empty' };
+    if (spare.ok) {
+      ({ pages: inSpare, revision } = spare.value);
+      const trouble = main.problem === 'absent' ? 'damaged' : main.problem;
+      return { kind: 'blocked', trouble, lastGood: spare.value.data };
     }
-    stored = spare.ok ? spare.value.pages : [];
-    revision = spare.ok ? spare.value.revision : 0;
-    return {
-      kind: 'blocked',
-      trouble: problem === 'absent' ? 'damaged' : problem,
-      lastGood: spare.ok ? spare.value.data : null,
-    };
+    const trouble = main.problem === 'absent' ? spare.problem : main.problem;
+    return trouble === 'absent'
+      ? { kind: 'empty' }
+      : { kind: 'blocked', trouble, lastGood: null };
   }
 
   async function save(data: SavedData): Promise<void> {
     // A failed save uses up its revision too, since its head may have landed.
     revision += 1;
-    const pages = paginate(data, stored, revision);
-    const copy = { pages, headText: encodeHead(data, pages, revision) };
-    const known = new Set(stored);
-    const freshTexts = new Map(
-      pages
-        .filter(page => !known.has(page))
-        .map(page => [page, encodeRows(page)]),
-    );
-    await writeCopy(store, MAIN_COPY, copy, freshTexts);
-    stored = pages;
-    await writeCopy(store, SPARE_COPY, copy, freshTexts);
+    // After a recovery only the spare has pages, and no room for a second set.
+    const reusable = inMain.length > 0 ? inMain : inSpare;
+    const pages = paginate(data, reusable, revision);
+    const texts = new Map<Page, string>();
+    const copy = {
+      pages,
+      headText: encodeHead(data, pages, revision),
+      textOf: (page: Page) => {
+        const text = texts.get(page) ?? encodeRows(page);
+        texts.set(page, text);
+        return text;
+      },
+    };
+    await writeCopy(store, MAIN_COPY, copy, inMain);
+    inMain = pages;
+    await writeCopy(store, SPARE_COPY, copy, inSpare);
+    inSpare = pages;
   }
 
   return {
@@ -80,7 +92,6 @@ export default function createArchive(store: KeyValueStore): Archive {
       await setCopyAside(store, MAIN_COPY);
       if (!keepSpare) await setCopyAside(store, SPARE_COPY);
     },
-    removeExtras: async () =>
-      removeKeys(store, [ENTITLEMENT, ...(await keysUnder(store, SET_ASIDE))]),
+    erase: () => eraseEverything(store),
   };
 }

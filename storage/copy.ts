@@ -1,11 +1,5 @@
 import { accept, refuse } from '../models/outcome';
-import {
-  assemble,
-  decodeHead,
-  decodeRows,
-  encodeRows,
-  isNewerFormat,
-} from './format';
+import { assemble, decodeHead, decodeRows, isNewerFormat } from './format';
 import { HEAD, keysUnder, removeKeys, SET_ASIDE } from './keys';
 import type { Outcome } from '../models/outcome';
 import type { LoadTrouble, SavedData } from '../models/savedData';
@@ -17,6 +11,10 @@ export type Copy = {
   pages: Page[];
   revision: number;
   headText: string;
+};
+
+type Draft = Pick<Copy, 'pages' | 'headText'> & {
+  textOf: (page: Page) => string;
 };
 
 export async function readCopy(
@@ -57,16 +55,14 @@ export async function readCopy(
 export async function writeCopy(
   store: KeyValueStore,
   prefix: string,
-  { pages, headText }: Pick<Copy, 'pages' | 'headText'>,
-  freshTexts: Map<Page, string>,
+  { pages, headText, textOf }: Draft,
+  alreadyWritten: Page[],
 ): Promise<void> {
+  const written = new Set(alreadyWritten);
   const present = new Set(await keysUnder(store, prefix));
   const due = pages
-    .filter(page => freshTexts.has(page) || !present.has(prefix + page.name))
-    .map((page): [string, string] => [
-      prefix + page.name,
-      freshTexts.get(page) ?? encodeRows(page),
-    ]);
+    .filter(page => !written.has(page) || !present.has(prefix + page.name))
+    .map((page): [string, string] => [prefix + page.name, textOf(page)]);
   if (due.length > 0) await store.multiSet(due);
   await store.setItem(prefix + HEAD, headText);
 
@@ -87,5 +83,7 @@ export async function setCopyAside(
   await store.multiSet(
     entries.map(([key, text]) => [folder + key, text ?? '']),
   );
+  // Without its head a copy is gone at once, rather than damaged for a while.
+  await removeKeys(store, [prefix + HEAD]);
   await removeKeys(store, keys);
 }

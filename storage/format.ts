@@ -44,8 +44,19 @@ export function encodeHead(
   return JSON.stringify(z.encode(headSchema, head));
 }
 
+const compiledSchemas: Partial<Record<List, z.ZodMiniType<unknown[]>>> = {};
+
+/**
+ * A compiled schema checks several times faster, which repays compiling it once
+ * pages are full. Where code cannot be generated, zod returns the plain one.
+ */
 export function decodeRows(list: List, text: string): unknown[] {
-  return ledgerSchema.shape[list].parse(JSON.parse(text));
+  const rows: unknown = JSON.parse(text);
+  const schema: z.ZodMiniType<unknown[]> = ledgerSchema.shape[list];
+  if (Array.isArray(rows) && rows.length === ROWS_A_PAGE) {
+    compiledSchemas[list] ??= z.compile(schema);
+  }
+  return (compiledSchemas[list] ?? schema).parse(rows);
 }
 
 /** Encoding checks the schema too, so nothing is written that would not open. */

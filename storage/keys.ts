@@ -15,11 +15,18 @@ export const SET_ASIDE = 'hours/set-aside/';
 
 export const ENTITLEMENT = 'hours/entitlement';
 
+/** Present from the start of Delete all data to its end. */
+export const ERASING = 'hours/erasing';
+
+export function isUnder(...prefixes: string[]): (key: string) => boolean {
+  return key => prefixes.some(prefix => key.startsWith(prefix));
+}
+
 export async function keysUnder(
   store: KeyValueStore,
-  prefix: string,
+  ...prefixes: string[]
 ): Promise<string[]> {
-  return (await store.getAllKeys()).filter(key => key.startsWith(prefix));
+  return (await store.getAllKeys()).filter(isUnder(...prefixes));
 }
 
 /** AsyncStorage throws on an empty list of keys. */
