@@ -15,8 +15,11 @@ const zoneSchema = z.string().check(
   }, 'Unknown time zone'),
 );
 
+// Without an offset, a time would be read in the zone of whoever replays it.
+const timeSchema = z.pipe(z.iso.datetime({ offset: true }), instantSchema);
+
 const every = {
-  at: instantSchema,
+  at: timeSchema,
   zone: z.optional(zoneSchema),
   expect: z.optional(z.unknown()),
 };
@@ -42,7 +45,7 @@ const stepSchema = z.discriminatedUnion('do', [
   z.object({
     ...every,
     do: z.literal('answer'),
-    keep: z.union([z.enum(['all', 'none']), instantSchema]),
+    keep: z.union([z.enum(['all', 'none']), timeSchema]),
   }),
   z.object({
     ...every,
