@@ -63,14 +63,15 @@ function EarningActivity(
       // A running timer takes all the width that it is offered.
       frame({ width, alignment: 'trailing' }),
     ];
-    return typeof figure === 'string' ? (
-      <Text modifiers={modifiers}>{figure}</Text>
-    ) : (
+    const isStill = typeof figure === 'string';
+    return (
       <Text
-        timerInterval={interval(figure)}
+        timerInterval={isStill ? undefined : interval(figure)}
         countsDown={false}
         modifiers={modifiers}
-      />
+      >
+        {isStill && figure}
+      </Text>
     );
   };
   const meter = (style: 'linear' | 'circular', color: string): JSX.Element => {
@@ -91,7 +92,7 @@ function EarningActivity(
       <Image systemName={symbol} size={10} color={onAccent} />
     </ZStack>
   );
-  const heading = (
+  const nameAndCaption = (
     <VStack alignment="leading" spacing={2}>
       {name}
       {note(caption)}
@@ -110,7 +111,7 @@ function EarningActivity(
         ]}
       >
         <HStack>
-          {heading}
+          {nameAndCaption}
           <Spacer minLength={8} />
           {clock(28, 130)}
         </HStack>
@@ -132,7 +133,7 @@ function EarningActivity(
         spacing={6}
         modifiers={[padding({ horizontal: 8 })]}
       >
-        {heading}
+        {nameAndCaption}
         {meter('linear', accent)}
         {note(status)}
       </VStack>

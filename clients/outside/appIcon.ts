@@ -18,7 +18,7 @@ export type AppIcon = {
 
 export default function openAppIcon(): AppIcon | null {
   if (!requireOptionalNativeModule('ExpoAlternateAppIcons')) return null;
-  // eslint-disable-next-line global-require, @typescript-eslint/no-require-imports -- an import would throw in Expo Go
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would throw in Expo Go
   const icons = require('expo-alternate-app-icons') as typeof AlternateIcons;
   if (!icons.supportsAlternateIcons) return null;
   const isAndroid = Platform.OS === 'android';

@@ -7,6 +7,6 @@ export default function loadExpoWidgets(): typeof ExpoWidgets | null {
   if (Platform.OS !== 'ios' || !requireOptionalNativeModule('ExpoWidgets')) {
     return null;
   }
-  // eslint-disable-next-line global-require, @typescript-eslint/no-require-imports -- an import would throw in Expo Go
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would throw in Expo Go
   return require('expo-widgets') as typeof ExpoWidgets;
 }

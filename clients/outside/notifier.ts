@@ -1,4 +1,4 @@
-import { TurboModuleRegistry } from 'react-native';
+import { Platform, TurboModuleRegistry } from 'react-native';
 import notifyKit, {
   AndroidImportance,
   TriggerType,
@@ -6,6 +6,13 @@ import notifyKit, {
 import type { Notifier } from '../../models/glance';
 
 const NOTICE_ID = 'earned';
+
+/** On Android the library reads text as HTML, which would eat "<XL>". */
+function literal(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+}
 
 /** Local notifications. Null in Expo Go, which lacks the native module. */
 export default function openNotifier(): Notifier | null {
@@ -26,8 +33,8 @@ export default function openNotifier(): Notifier | null {
       await notifyKit.createTriggerNotification(
         {
           id: NOTICE_ID,
-          title,
-          body,
+          title: literal(title),
+          body: literal(body),
           ios: { sound: 'default' },
           android: { channelId: NOTICE_ID, smallIcon: 'notification_icon' },
         },

@@ -1,0 +1,48 @@
+// Stands in for react-native-notify-kit's native module. The library's own
+// JavaScript, with its validation, runs on top of it.
+import { NativeModules } from 'react-native';
+
+const blank = () => ({
+  isAllowed: false,
+  /** How the user answers the permission dialog. */
+  willAllow: true,
+  timesAsked: 0,
+  scheduled: [],
+  writes: 0,
+});
+
+export const notifications = blank();
+
+const isDue = ({ timestamp }) => timestamp <= Date.now();
+
+export const waitingNotices = () =>
+  notifications.scheduled.filter(notice => !isDue(notice));
+
+export const deliveredNotices = () => notifications.scheduled.filter(isDue);
+
+function remove(id, among) {
+  notifications.writes += 1;
+  notifications.scheduled = notifications.scheduled.filter(
+    notice => notice.id !== id || !among.includes(notice),
+  );
+}
+
+export function installNotifyKit() {
+  Object.assign(notifications, blank());
+  NativeModules.NotifeeApiModule = {
+    addListener: () => {},
+    removeListeners: () => {},
+    requestPermission: async () => {
+      notifications.timesAsked += 1;
+      notifications.isAllowed = notifications.willAllow;
+      return { authorizationStatus: Number(notifications.isAllowed) };
+    },
+    createTriggerNotification: async ({ id, title, body }, { timestamp }) => {
+      if (!notifications.isAllowed) throw new Error('Source is not authorized');
+      remove(id, waitingNotices());
+      notifications.scheduled.push({ id, title, body, timestamp });
+    },
+    cancelTriggerNotification: async id => remove(id, waitingNotices()),
+    cancelDisplayedNotification: async id => remove(id, deliveredNotices()),
+  };
+}
