@@ -18,6 +18,18 @@ function currencyOf(region: string): Currency {
   return CURRENCY_CODES.find(code => code.startsWith(region)) ?? 'USD';
 }
 
+/** Only browsers leave the clock and the week unsaid, and they have full Intl. */
+function usualClockIs24Hours(locale: string): boolean {
+  return !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions()
+    .hour12;
+}
+
+function usualFirstWeekday(locale: string): number {
+  const facts: Intl.Locale & { getWeekInfo?: () => { firstDay: number } } =
+    new Intl.Locale(locale);
+  return (facts.getWeekInfo?.().firstDay ?? 1) % 7;
+}
+
 export function readDeviceLocale(): DeviceLocale {
   const locales = getLocales();
   const [{ languageCode, regionCode, currencyCode, decimalSeparator }] =
@@ -27,19 +39,22 @@ export function readDeviceLocale(): DeviceLocale {
     locales
       .map(locale => LANGUAGES.find(known => known === locale.languageCode))
       .find(Boolean) ?? 'en';
+  const numberLocale = [languageCode ?? language, regionCode]
+    .filter(Boolean)
+    .join('-');
   return {
     language,
     region: regionCode,
-    numberLocale: [languageCode ?? language, regionCode]
-      .filter(Boolean)
-      .join('-'),
+    numberLocale,
     decimalMark: decimalSeparator === ',' ? ',' : '.',
     currency: isCurrency(currencyCode)
       ? currencyCode
       : currencyOf(regionCode ?? HOME_REGIONS[language]),
-    uses24HourClock: uses24hourClock ?? true,
+    uses24HourClock: uses24hourClock ?? usualClockIs24Hours(numberLocale),
     // expo-localization counts from 1 = Sunday.
-    firstWeekday: (firstWeekday ?? 2) - 1,
+    firstWeekday: firstWeekday
+      ? firstWeekday - 1
+      : usualFirstWeekday(numberLocale),
   };
 }
 

@@ -67,6 +67,8 @@ const de: Catalogue = {
     tooManyDecimals: 'Verwende höchstens {{decimals}} Nachkommastellen.',
     ambiguous:
       'Das kann {{grouped}} oder {{decimal}} heißen. Schreib {{grouped}} oder ändere die Zahl der Nachkommastellen.',
+    priceElsewhere:
+      'Es wird nicht umgerechnet. Wähle {{currency}} und gib den Preis darin ein.',
     taxTooHigh: 'Der Satz muss zwischen 0 und 90\u00a0% liegen.',
     noWorkDay: 'Wähle mindestens einen Arbeitstag.',
     noTime: 'Gib eine vollständige Uhrzeit ein.',

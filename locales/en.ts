@@ -60,6 +60,8 @@ const en = {
     tooManyDecimals: 'Use at most {{decimals}} decimals.',
     ambiguous:
       'This could mean {{grouped}} or {{decimal}}. Type it as {{grouped}}, or change the number of decimals.',
+    priceElsewhere:
+      'There is no conversion. Choose {{currency}} and enter the price in it.',
     taxTooHigh: 'The tax rate can be 0 to 90%.',
     noWorkDay: 'Choose at least one work day.',
     noTime: 'Enter a complete time.',

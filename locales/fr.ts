@@ -66,6 +66,8 @@ const fr: Catalogue = {
     tooManyDecimals: 'Utilisez {{decimals}} décimales au plus.',
     ambiguous:
       'Cela peut signifier {{grouped}} ou {{decimal}}. Écrivez {{grouped}}, ou changez le nombre de décimales.',
+    priceElsewhere:
+      'Il n’y a pas de conversion. Choisissez {{currency}} et saisissez le prix dans cette devise.',
     taxTooHigh: 'Le taux doit être compris entre 0 et 90\u00a0%.',
     noWorkDay: 'Choisissez au moins un jour travaillé.',
     noTime: 'Saisissez une heure complète.',

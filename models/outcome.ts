@@ -11,3 +11,9 @@ export function refuse<const Problem>(
 ): Outcome<never, Problem> {
   return { ok: false, problem };
 }
+
+export function problemOf<Problem>(
+  outcome: Outcome<unknown, Problem>,
+): Problem | undefined {
+  return outcome.ok ? undefined : outcome.problem;
+}

@@ -1,6 +1,6 @@
 import type { CallsToAction } from './en';
 
-const de: CallsToAction = {
+const deVoices: CallsToAction = {
   next: { cheeky: 'Weiter geht’s!', neutral: 'Weiter', dry: 'Fortfahren' },
   finish: {
     cheeky: 'Her mit den Wünschen!',
@@ -147,4 +147,4 @@ const de: CallsToAction = {
   },
 };
 
-export default de;
+export default deVoices;

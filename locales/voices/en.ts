@@ -1,6 +1,6 @@
 import type { Voice } from '../../models/settings';
 
-const en = {
+const enVoices = {
   next: { cheeky: 'Onward!', neutral: 'Next', dry: 'Proceed' },
   finish: {
     cheeky: 'Bring on the wishes',
@@ -123,7 +123,7 @@ const en = {
   },
 } satisfies Record<string, Record<Voice, string>>;
 
-export type CallToAction = keyof typeof en;
+export type CallToAction = keyof typeof enVoices;
 export type CallsToAction = Record<CallToAction, Record<Voice, string>>;
 
-export default en;
+export default enVoices;

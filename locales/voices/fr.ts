@@ -1,6 +1,6 @@
 import type { CallsToAction } from './en';
 
-const fr: CallsToAction = {
+const frVoices: CallsToAction = {
   next: { cheeky: 'La suite\u00a0!', neutral: 'Suivant', dry: 'Poursuivre' },
   finish: {
     cheeky: 'Place aux envies\u00a0!',
@@ -135,4 +135,4 @@ const fr: CallsToAction = {
   },
 };
 
-export default fr;
+export default frVoices;

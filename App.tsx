@@ -1,0 +1,35 @@
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import Notices from './components/Notices';
+import ErrorBoundary from './context/ErrorBoundary';
+import useStartUp from './context/useStartUp';
+import Interruption from './screens/Interruption';
+import Recovery from './screens/Recovery';
+import RootStack from './screens/RootStack';
+import { layout } from './styles/shared';
+import type { ReactNode } from 'react';
+
+function renderCrash(retry: () => void): ReactNode {
+  return <Interruption cause="crash" onContinue={retry} />;
+}
+
+export default function App(): ReactNode {
+  const { stage, restart } = useStartUp();
+  return (
+    <GestureHandlerRootView style={layout.page}>
+      <SafeAreaProvider>
+        <ErrorBoundary fallback={renderCrash}>
+          {stage === 'ready' && <RootStack />}
+          {stage === 'blocked' && <Recovery onRetry={restart} />}
+          {stage === 'otherTab' && (
+            <Interruption cause="otherTab" onContinue={restart} />
+          )}
+        </ErrorBoundary>
+        <Notices />
+        {/* eslint-disable-next-line react/style-prop-object -- this style is a name */}
+        <StatusBar style="dark" />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,5 @@
+import { Image } from 'expo-image';
+
+export default async function clearImageCache(): Promise<void> {
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}

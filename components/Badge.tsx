@@ -1,0 +1,26 @@
+import { StyleSheet, Text } from 'react-native';
+import { useAccent } from '../context/appStore';
+import { FONTS, tint } from '../styles/theme';
+import type { ReactNode } from 'react';
+
+type BadgeProps = { text: string };
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: 'flex-start',
+    borderRadius: 4,
+    fontFamily: FONTS.semibold,
+    fontSize: 12,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+  },
+});
+
+export default function Badge({ text }: BadgeProps): ReactNode {
+  const color = useAccent();
+  return (
+    <Text style={[styles.badge, { color, backgroundColor: tint(color) }]}>
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,53 @@
+import { Pressable, StyleSheet, Text } from 'react-native';
+import { useAccent } from '../context/appStore';
+import { layout, type } from '../styles/shared';
+import { COLORS, TOUCH_TARGET } from '../styles/theme';
+import type { ReactNode } from 'react';
+
+type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  look?: 'filled' | 'light' | 'plain' | 'danger';
+  disabled?: boolean;
+};
+
+const styles = StyleSheet.create({
+  button: {
+    borderRadius: 12,
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    padding: 12,
+  },
+  tall: { padding: 16 },
+});
+
+export default function Button({
+  label,
+  onPress,
+  look = 'filled',
+  disabled = false,
+}: ButtonProps): ReactNode {
+  const accent = useAccent();
+  const [backgroundColor, color] = {
+    filled: [accent, COLORS.onAccent],
+    light: [COLORS.card, accent],
+    plain: ['transparent', accent],
+    danger: [COLORS.card, COLORS.error],
+  }[look];
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        look !== 'plain' && styles.tall,
+        { backgroundColor },
+        pressed && layout.pressed,
+        disabled && layout.disabled,
+      ]}
+    >
+      <Text style={[type.value, layout.centered, { color }]}>{label}</Text>
+    </Pressable>
+  );
+}

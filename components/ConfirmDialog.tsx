@@ -1,0 +1,43 @@
+import { Modal, StyleSheet, View } from 'react-native';
+import { COLORS, GUTTER } from '../styles/theme';
+import Button from './Button';
+import MessageCard from './MessageCard';
+import type { ReactNode } from 'react';
+
+type ConfirmDialogProps = {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  cancelLabel: string;
+  onCancel: () => void;
+};
+
+const styles = StyleSheet.create({
+  scrim: {
+    backgroundColor: COLORS.scrim,
+    flex: 1,
+    justifyContent: 'center',
+    padding: GUTTER,
+  },
+});
+
+export default function ConfirmDialog({
+  title,
+  body,
+  confirmLabel,
+  onConfirm,
+  cancelLabel,
+  onCancel,
+}: ConfirmDialogProps): ReactNode {
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onCancel}>
+      <View style={styles.scrim}>
+        <MessageCard title={title} body={body}>
+          <Button label={cancelLabel} onPress={onCancel} />
+          <Button look="danger" label={confirmLabel} onPress={onConfirm} />
+        </MessageCard>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,37 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { useAccent } from '../context/appStore';
+import { layout } from '../styles/shared';
+import { COLORS, TOUCH_TARGET } from '../styles/theme';
+import Icon from './Icon';
+import type { ReactNode } from 'react';
+import type { IconName } from './Icon';
+
+type IconButtonProps = { icon: IconName; label: string; onPress: () => void };
+
+const styles = StyleSheet.create({
+  button: {
+    ...layout.middle,
+    backgroundColor: COLORS.card,
+    borderRadius: TOUCH_TARGET / 2,
+    height: TOUCH_TARGET,
+    width: TOUCH_TARGET,
+  },
+});
+
+export default function IconButton({
+  icon,
+  label,
+  onPress,
+}: IconButtonProps): ReactNode {
+  const accent = useAccent();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, pressed && layout.pressed]}
+    >
+      <Icon name={icon} color={accent} size={22} />
+    </Pressable>
+  );
+}

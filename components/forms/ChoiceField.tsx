@@ -1,0 +1,75 @@
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { useAccent } from '../../context/appStore';
+import { layout, type } from '../../styles/shared';
+import { COLORS, TOUCH_TARGET } from '../../styles/theme';
+import Field from './Field';
+import type { ReactNode } from 'react';
+import type { FieldProps } from './Field';
+
+type ChoiceFieldProps<Value> = FieldProps & {
+  role?: 'radio' | 'checkbox';
+  options: readonly Value[];
+  chosen: Value[];
+  nameOf: (option: Value) => string;
+  colorOf?: (option: Value) => string;
+  onPress: (option: Value) => void;
+};
+
+const styles = StyleSheet.create({
+  group: { ...layout.pair, gap: 4 },
+  choice: {
+    ...layout.middle,
+    borderRadius: 12,
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    padding: 6,
+  },
+});
+
+export default function ChoiceField<Value extends string | number>({
+  label,
+  error,
+  role = 'radio',
+  options,
+  chosen,
+  nameOf,
+  colorOf,
+  onPress,
+}: ChoiceFieldProps<Value>): ReactNode {
+  const accent = useAccent();
+  return (
+    <Field label={label} error={error}>
+      <View
+        role={role === 'radio' ? 'radiogroup' : 'group'}
+        aria-label={label}
+        style={styles.group}
+      >
+        {options.map(option => {
+          const isChosen = chosen.includes(option);
+          const color = isChosen
+            ? COLORS.onAccent
+            : (colorOf?.(option) ?? COLORS.secondary);
+          return (
+            <Pressable
+              key={option}
+              role={role}
+              aria-checked={isChosen}
+              onPress={() => onPress(option)}
+              style={({ pressed }) => [
+                styles.choice,
+                { backgroundColor: isChosen ? accent : COLORS.card },
+                pressed && layout.pressed,
+              ]}
+            >
+              <Text style={[type.label, layout.centered, { color }]}>
+                {nameOf(option)}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useWords } from '../../context/useWords';
+import Button from '../Button';
+import ConfirmDialog from '../ConfirmDialog';
+import Page from '../Page';
+import type { NavigationAction } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+type EditorPageProps = {
+  title: string;
+  draft: object;
+  children: ReactNode;
+  /** Returns whether it saved, which closes the page. */
+  onSave: () => boolean;
+  onDelete?: () => void;
+};
+
+/** A form with Save, which asks before it lets typed text go. */
+export default function EditorPage({
+  title,
+  draft,
+  children,
+  onSave,
+  onDelete,
+}: EditorPageProps): ReactNode {
+  const { t, cta } = useWords();
+  const navigation = useNavigation();
+  const [initial] = useState(draft);
+  const [exit, setExit] = useState<NavigationAction | null>(null);
+  const isDone = useRef(false);
+  usePreventRemove(
+    JSON.stringify(draft) !== JSON.stringify(initial),
+    ({ data }) =>
+      isDone.current ? navigation.dispatch(data.action) : setExit(data.action),
+  );
+  const close = (): void => {
+    isDone.current = true;
+    navigation.goBack();
+  };
+  return (
+    <Page
+      title={title}
+      onBack={() => navigation.goBack()}
+      footer={
+        <Button
+          label={cta('save')}
+          onPress={() => {
+            if (!isDone.current && onSave()) close();
+          }}
+        />
+      }
+    >
+      {children}
+      {onDelete && (
+        <Button
+          look="danger"
+          label={cta('delete')}
+          onPress={() => {
+            onDelete();
+            close();
+          }}
+        />
+      )}
+      {exit && (
+        <ConfirmDialog
+          title={t('common.discardTitle')}
+          body={t('common.discardBody')}
+          confirmLabel={cta('discard')}
+          onConfirm={() => navigation.dispatch(exit)}
+          cancelLabel={cta('keepEditing')}
+          onCancel={() => setExit(null)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,141 @@
+import { Text, View } from 'react-native';
+import { useWords } from '../../context/useWords';
+import {
+  MAX_BREAKS,
+  readScheduleDraft,
+  withNewBreak,
+} from '../../data/forms/scheduleForm';
+import { paidSecondsPerShift, paidSecondsPerWeek } from '../../data/schedule';
+import {
+  describeProblem,
+  describeRate,
+  describeShiftTimes,
+  weekdaysInOrder,
+} from '../../locales/describe';
+import { problemOf } from '../../models/outcome';
+import { layout, type } from '../../styles/shared';
+import Button from '../Button';
+import IconButton from '../IconButton';
+import LeadCard from '../LeadCard';
+import ChoiceField from './ChoiceField';
+import TextField from './TextField';
+import WhenField from './WhenField';
+import type { ReactNode } from 'react';
+import type { BreakDraft, ScheduleDraft } from '../../data/forms/scheduleForm';
+import type { Pay } from '../../models/profile';
+
+type ScheduleFieldsProps = {
+  draft: ScheduleDraft;
+  pay: Pay;
+  onChange: (draft: ScheduleDraft) => void;
+};
+
+export default function ScheduleFields({
+  draft,
+  pay,
+  onChange,
+}: ScheduleFieldsProps): ReactNode {
+  const words = useWords();
+  const { t, cta, format } = words;
+  const reading = readScheduleDraft(draft);
+  const problems = problemOf(reading);
+  const { workDays, breaks } = draft;
+  const changeBreak = (row: BreakDraft): void =>
+    onChange({
+      ...draft,
+      breaks: breaks.map(old => (old.key === row.key ? row : old)),
+    });
+  return (
+    <>
+      {reading.ok ? (
+        <LeadCard
+          label={t('schedule.paidHours')}
+          figure={format.hours(paidSecondsPerShift(reading.value))}
+          note={describeShiftTimes(words, reading.value)}
+        >
+          <Text style={type.onAccent}>
+            {t('schedule.perWeek', {
+              hours: format.hours(paidSecondsPerWeek(reading.value)),
+              rate: describeRate(words, { ...pay, ...reading.value }),
+            })}
+          </Text>
+        </LeadCard>
+      ) : (
+        <LeadCard label={t('schedule.paidHours')} note={t('schedule.paidHint')}>
+          <Text style={type.onAccent}>–</Text>
+        </LeadCard>
+      )}
+      <ChoiceField
+        role="checkbox"
+        label={t('schedule.workDays')}
+        options={weekdaysInOrder(words)}
+        chosen={workDays}
+        nameOf={day => format.weekday(day)}
+        error={describeProblem(words, problems?.workDays)}
+        onPress={day =>
+          onChange({
+            ...draft,
+            workDays: workDays.includes(day)
+              ? workDays.filter(other => other !== day)
+              : [...workDays, day],
+          })
+        }
+      />
+      <Text style={type.note}>{t('schedule.workDaysHint')}</Text>
+      <View style={layout.pair}>
+        <WhenField
+          mode="time"
+          label={t('schedule.start')}
+          value={draft.shiftStart}
+          error={describeProblem(words, problems?.shiftStart)}
+          onChange={shiftStart => onChange({ ...draft, shiftStart })}
+        />
+        <WhenField
+          mode="time"
+          label={t('schedule.end')}
+          value={draft.shiftEnd}
+          error={describeProblem(words, problems?.shiftEnd)}
+          onChange={shiftEnd => onChange({ ...draft, shiftEnd })}
+        />
+      </View>
+      <Text style={type.title}>{t('schedule.breaks')}</Text>
+      {breaks.map((row, index) => (
+        <View key={row.key} style={layout.pair}>
+          <WhenField
+            mode="time"
+            label={t('schedule.breakStart', { number: index + 1 })}
+            value={row.start}
+            onChange={start => changeBreak({ ...row, start })}
+          />
+          <TextField
+            isHalf
+            inputMode="numeric"
+            label={t('schedule.breakMinutes', { number: index + 1 })}
+            value={row.minutes}
+            error={describeProblem(words, problems?.breaks[index])}
+            onChange={minutes => changeBreak({ ...row, minutes })}
+            accessory={
+              <IconButton
+                icon="x"
+                label={t('schedule.removeBreak', { number: index + 1 })}
+                onPress={() =>
+                  onChange({
+                    ...draft,
+                    breaks: breaks.filter(other => other !== row),
+                  })
+                }
+              />
+            }
+          />
+        </View>
+      ))}
+      {breaks.length < MAX_BREAKS && (
+        <Button
+          look="light"
+          label={cta('addBreak')}
+          onPress={() => onChange(withNewBreak(draft))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { Platform } from 'react-native';
+import { useWords } from '../../context/useWords';
+import { fromUtcDate } from '../../data/wallClock';
+import Button from '../Button';
+import Field from './Field';
+import type { ReactNode } from 'react';
+import type { FieldProps } from './Field';
+
+/** The value is "HH:mm" or "YYYY-MM-DD". */
+export type WhenFieldProps = FieldProps & {
+  mode: 'time' | 'date';
+  value: string;
+  onChange: (text: string) => void;
+};
+
+export default function WhenField({
+  label,
+  error,
+  mode,
+  value,
+  onChange,
+}: WhenFieldProps): ReactNode {
+  const { format, device } = useWords();
+  // Picked in UTC, so that neither a clock change nor Date's stale zone moves it.
+  const date = new Date(
+    mode === 'time' ? `2000-01-01T${value}:00Z` : `${value}T12:00:00Z`,
+  );
+  const pick = (_event: unknown, picked: Date): void =>
+    onChange(
+      mode === 'time'
+        ? fromUtcDate(picked).time
+        : picked.toISOString().slice(0, 10),
+    );
+  const { day } = fromUtcDate(date);
+  return (
+    <Field label={label} error={error} isHalf>
+      {Platform.OS === 'android' ? (
+        <Button
+          look="light"
+          label={
+            mode === 'time' ? format.timeOfDay(value) : format.date(day, day)
+          }
+          onPress={() =>
+            DateTimePickerAndroid.open({
+              mode,
+              value: date,
+              timeZoneName: 'UTC',
+              is24Hour: device.uses24HourClock,
+              onValueChange: pick,
+            })
+          }
+        />
+      ) : (
+        <DateTimePicker
+          accessibilityLabel={label}
+          mode={mode}
+          value={date}
+          timeZoneName="UTC"
+          onValueChange={pick}
+        />
+      )}
+    </Field>
+  );
+}

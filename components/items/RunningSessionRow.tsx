@@ -1,0 +1,17 @@
+import { useApp } from '../../context/appStore';
+import { runUntil } from '../../data/running';
+import SessionRow from './SessionRow';
+import type { ReactNode } from 'react';
+import type { OpenSession } from '../../models/session';
+
+type RunningSessionRowProps = { running: OpenSession };
+
+export default function RunningSessionRow({
+  running,
+}: RunningSessionRowProps): ReactNode {
+  const ledger = useApp(state => state.ledger);
+  const moment = useApp(state => state.moment);
+  return (
+    <SessionRow isRunning session={runUntil(ledger, running, moment).session} />
+  );
+}

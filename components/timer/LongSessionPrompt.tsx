@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { appStore, useApp } from '../../context/appStore';
+import { actAndTell } from '../../context/toasts';
+import { useWords } from '../../context/useWords';
+import {
+  answerLongSession,
+  keepAllAndGoOn,
+  passedShiftEnd,
+} from '../../data/longSession';
+import { paidSecondsOf } from '../../data/sessions';
+import { spanOf } from '../../data/spans';
+import Button from '../Button';
+import MessageCard from '../MessageCard';
+import type { ReactNode } from 'react';
+import type { Action } from '../../data/ledger';
+
+export default function LongSessionPrompt(): ReactNode {
+  const { t, cta, format } = useWords();
+  const navigation = useNavigation();
+  const ledger = useApp(state => state.ledger);
+  const { questioned: session } = ledger;
+  if (!session) return null;
+  const { moment } = appStore.getState();
+  const item = [...ledger.items, ...ledger.history].find(
+    ({ id }) => id === session.itemId,
+  );
+  const shiftEnd = passedShiftEnd(ledger.profile, spanOf(session), moment.zone);
+  const answer = (action: Action) => () =>
+    actAndTell(action, t('toasts.answered'));
+  return (
+    <MessageCard
+      title={t('prompts.longTitle')}
+      body={t('prompts.longBody', {
+        name: item?.name ?? '',
+        start: format.dayAndTime(session.startedAt, moment),
+        end: format.dayAndTime(session.endedAt, moment),
+        hours: format.hours(paidSecondsOf(session)),
+      })}
+    >
+      <View>
+        {shiftEnd !== null && (
+          <Button
+            label={cta('endAt', { time: format.time(shiftEnd, moment.zone) })}
+            onPress={answer(answerLongSession(shiftEnd))}
+          />
+        )}
+        <Button
+          look="plain"
+          label={cta('chooseEnd')}
+          onPress={() =>
+            navigation.navigate('SessionEditor', {
+              itemId: session.itemId,
+              sessionId: session.id,
+            })
+          }
+        />
+        <Button
+          look="plain"
+          label={cta('keepAll')}
+          onPress={answer(answerLongSession('all'))}
+        />
+        <Button
+          look="plain"
+          label={cta('keepGoing')}
+          onPress={answer(keepAllAndGoOn())}
+        />
+        <Button
+          look="danger"
+          label={cta('discard')}
+          onPress={answer(answerLongSession('none'))}
+        />
+      </View>
+    </MessageCard>
+  );
+}

@@ -1,0 +1,97 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { useAccent, useApp, useMinuteMoment } from '../../context/appStore';
+import { actAndTell } from '../../context/toasts';
+import { useWords } from '../../context/useWords';
+import { discardShift } from '../../data/corrections';
+import { shiftOverview } from '../../data/shiftOverview';
+import { totalSeconds } from '../../data/spans';
+import { describeSpan } from '../../locales/describe';
+import { layout, type } from '../../styles/shared';
+import { COLORS, track } from '../../styles/theme';
+import Button from '../Button';
+import type { ReactNode } from 'react';
+import type { DimensionValue } from 'react-native';
+import type { Span } from '../../models/time';
+
+const styles = StyleSheet.create({
+  bar: { borderRadius: 4, height: 8, marginVertical: 4 },
+  part: { height: 8, position: 'absolute' },
+  now: {
+    backgroundColor: COLORS.text,
+    height: 16,
+    position: 'absolute',
+    top: -4,
+    width: 2,
+  },
+});
+
+export default function ShiftStrip(): ReactNode {
+  const words = useWords();
+  const { t, cta, format } = words;
+  const accent = useAccent();
+  const ledger = useApp(state => state.ledger);
+  const moment = useMinuteMoment();
+  const { shift, isCurrent, breaks, tracked } = shiftOverview(ledger, moment);
+  const length = shift.end - shift.start;
+  const share = (seconds: number): DimensionValue =>
+    `${(seconds / length) * 100}%`;
+  const draw = (spans: Span[], backgroundColor: string): ReactNode =>
+    spans.map(({ start, end }) => (
+      <View
+        key={start}
+        style={[
+          styles.part,
+          {
+            backgroundColor,
+            left: share(start - shift.start),
+            width: share(end - start),
+          },
+        ]}
+      />
+    ));
+  return (
+    <View style={layout.card}>
+      <View style={layout.spread}>
+        <Text style={type.value}>
+          {t(isCurrent ? 'shift.current' : 'shift.next')}
+        </Text>
+        <Text style={[type.note, layout.shrink]}>
+          {describeSpan(words, shift, moment)}
+        </Text>
+      </View>
+      <View style={[styles.bar, { backgroundColor: track(accent) }]}>
+        {draw(breaks, COLORS.muted)}
+        {draw(tracked, accent)}
+        {isCurrent && (
+          <View
+            style={[styles.now, { left: share(moment.now - shift.start) }]}
+          />
+        )}
+      </View>
+      <View style={layout.spread}>
+        {isCurrent && (
+          <Text style={[type.note, { color: accent }]}>
+            {t('shift.tracked', { hours: format.hours(totalSeconds(tracked)) })}
+          </Text>
+        )}
+        <Text style={type.note}>
+          {t('shift.paid', {
+            hours: format.hours(length - totalSeconds(breaks)),
+          })}
+        </Text>
+        {breaks.length > 0 && (
+          <Text style={type.note}>
+            {t('shift.breaks', { hours: format.hours(totalSeconds(breaks)) })}
+          </Text>
+        )}
+      </View>
+      {ledger.running?.source === 'auto' && (
+        <Button
+          look="plain"
+          label={cta('notWorking')}
+          onPress={() => actAndTell(discardShift(), t('toasts.shiftDiscarded'))}
+        />
+      )}
+    </View>
+  );
+}

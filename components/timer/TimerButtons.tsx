@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { feelTap } from '../../clients/haptics';
+import { useApp } from '../../context/appStore';
+import { buyItem, skipItem } from '../../context/itemCommands';
+import { actAndTell } from '../../context/toasts';
+import { useWords } from '../../context/useWords';
+import { isInOwnCurrency } from '../../data/ledger';
+import { resumableShift, startTimer, stopTimer } from '../../data/timerActions';
+import { layout } from '../../styles/shared';
+import Button from '../Button';
+import type { ReactNode } from 'react';
+import type { Item } from '../../models/item';
+
+type TimerButtonsProps = { item: Item; look?: 'filled' | 'light' };
+
+export default function TimerButtons({
+  item,
+  look,
+}: TimerButtonsProps): ReactNode {
+  const { t, cta } = useWords();
+  const navigation = useNavigation();
+  const profile = useApp(state => state.ledger.profile);
+  const resumes = useApp(
+    ({ ledger, moment }) => resumableShift(ledger, moment) !== undefined,
+  );
+  if (!isInOwnCurrency(item, profile))
+    return (
+      <Button
+        look={look}
+        label={t('item.enterPriceIn', { currency: profile.currency })}
+        onPress={() => navigation.navigate('ItemEditor', { id: item.id })}
+      />
+    );
+  if (item.state === 'earned')
+    return (
+      <View style={layout.pair}>
+        <View style={layout.half}>
+          <Button
+            look={look}
+            label={cta('worthIt')}
+            onPress={() => buyItem(item)}
+          />
+        </View>
+        <View style={layout.half}>
+          <Button
+            look={look}
+            label={cta('skipIt')}
+            onPress={() => skipItem(item)}
+          />
+        </View>
+      </View>
+    );
+  const isRunning = item.state === 'earning';
+  const startLabel = cta(resumes ? 'resume' : 'start');
+  return (
+    <Button
+      look={look}
+      label={isRunning ? cta('stop') : startLabel}
+      onPress={() => {
+        if (actAndTell(isRunning ? stopTimer() : startTimer(item.id)))
+          feelTap();
+      }}
+    />
+  );
+}

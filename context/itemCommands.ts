@@ -1,0 +1,20 @@
+import { feelSuccess } from '../clients/haptics';
+import { decideItem, deleteItem } from '../data/itemActions';
+import { actAndTell } from './toasts';
+import { useWords } from './useWords';
+import type { Item } from '../models/item';
+
+export function removeItem({ id, name }: Item): void {
+  actAndTell(deleteItem(id), useWords.getState().t('toasts.deleted', { name }));
+}
+
+export function buyItem({ id, name }: Item): void {
+  const text = useWords.getState().t('toasts.bought', { name });
+  if (actAndTell(decideItem(id, 'bought'), text)) feelSuccess();
+}
+
+export function skipItem({ id, name, neededSeconds }: Item): void {
+  const { t, format } = useWords.getState();
+  const hours = format.hours(neededSeconds);
+  actAndTell(decideItem(id, 'skipped'), t('toasts.skipped', { name, hours }));
+}

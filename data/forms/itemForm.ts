@@ -1,0 +1,119 @@
+import { CURRENCIES } from '../../models/currency';
+import { MAX_NAME_LENGTH } from '../../models/item';
+import { accept, problemOf, refuse } from '../../models/outcome';
+import { readLink } from '../link';
+import { readPrice, toFieldText } from '../typedAmount';
+import type { Currency } from '../../models/currency';
+import type { Item, ItemDetails } from '../../models/item';
+import type { Outcome } from '../../models/outcome';
+import type { Product } from '../../models/product';
+import type { DecimalMark } from '../typedAmount';
+import type { FieldProblem, FieldProblems } from './problem';
+
+export type ItemDraft = {
+  link: string;
+  name: string;
+  price: string;
+  currency: Currency;
+  imageUrl: string | null;
+};
+
+export type ItemFormContext = {
+  /** The profile's currency, which is the only one that has hours. */
+  currency: Currency;
+  mark: DecimalMark;
+  /** The item that is being edited. */
+  stored?: Item;
+};
+
+type Price = Pick<Item, 'price' | 'currency'>;
+
+export type ItemReading = Outcome<
+  ItemDetails,
+  FieldProblems<'link' | 'name' | 'price'>
+>;
+
+/** A price in another currency is left out, so that it is never relabelled. */
+export function itemDraftOf({
+  currency,
+  mark,
+  stored,
+}: ItemFormContext): ItemDraft {
+  return {
+    link: stored?.url ?? '',
+    name: stored?.name ?? '',
+    price: stored?.currency === currency ? toFieldText(stored.price, mark) : '',
+    currency,
+    imageUrl: stored?.imageUrl ?? null,
+  };
+}
+
+export function readDraftPrice(
+  draft: ItemDraft,
+  context: ItemFormContext,
+): Outcome<Price, FieldProblem> {
+  const { currency, mark, stored } = context;
+  if (draft.currency !== currency)
+    return refuse({ cause: 'priceElsewhere', currency });
+  if (stored && draft.price === itemDraftOf(context).price) {
+    return accept({ price: stored.price, currency: stored.currency });
+  }
+  const price = readPrice(draft.price, currency, mark);
+  return price.ok ? accept({ price: price.value, currency }) : price;
+}
+
+function readName(typed: string): Outcome<string, FieldProblem> {
+  const name = typed.replace(/[\s\u200b]+/g, ' ').trim();
+  if (!name) return refuse({ cause: 'noName' });
+  // An emoji is two UTF-16 units; the first test spares splitting a pasted page.
+  return name.length > 2 * MAX_NAME_LENGTH || [...name].length > MAX_NAME_LENGTH
+    ? refuse({ cause: 'nameTooLong' })
+    : accept(name);
+}
+
+function readOptionalLink(typed: string): Outcome<string | null, FieldProblem> {
+  const link = readLink(typed);
+  if (link.ok) return link;
+  if (link.problem === 'empty') return accept(null);
+  return refuse({
+    cause: link.problem === 'tooLong' ? 'linkTooLong' : link.problem,
+  });
+}
+
+export function readItemDraft(
+  draft: ItemDraft,
+  context: ItemFormContext,
+): ItemReading {
+  const link = readOptionalLink(draft.link);
+  const name = readName(draft.name);
+  const price = readDraftPrice(draft, context);
+  if (link.ok && name.ok && price.ok) {
+    const { imageUrl } = draft;
+    return accept({
+      ...price.value,
+      name: name.value,
+      url: link.value,
+      imageUrl,
+    });
+  }
+  return refuse({
+    link: problemOf(link),
+    name: problemOf(name),
+    price: problemOf(price),
+  });
+}
+
+/** A shop's price as the field's text, or null when it is in another currency. */
+export function foundPriceText(
+  product: Product,
+  { currency, mark }: ItemFormContext,
+): string | null {
+  const ownNames: (string | null)[] = [
+    null,
+    currency,
+    ...CURRENCIES[currency].signs,
+  ];
+  return ownNames.includes(product.currency)
+    ? toFieldText(product.price, mark)
+    : null;
+}

@@ -1,0 +1,121 @@
+import { costInShifts, FORECAST_LIMIT_YEARS } from '../data/forecast';
+import { endsNextDay } from '../data/schedule';
+import { dayOf } from '../data/wallClock';
+import { CURRENCIES } from '../models/currency';
+import { netHourlyRate } from '../data/rate';
+import type { Forecast } from '../data/forecast';
+import type { FieldProblem } from '../data/forms/problem';
+import type { TimerStatus } from '../data/timerStatus';
+import type { Pay, Profile, Schedule } from '../models/profile';
+import type { Moment, Span } from '../models/time';
+import type { Words } from './words';
+
+export function describeProblem(
+  { t, device }: Words,
+  problem: FieldProblem | undefined,
+): string | undefined {
+  if (!problem) return undefined;
+  const replace =
+    problem.cause === 'ambiguous'
+      ? {
+          ...problem,
+          decimal: problem.decimal.replace('.', device.decimalMark),
+        }
+      : problem;
+  return t(`problems.${problem.cause}`, { replace });
+}
+
+export function describeStatus(
+  { t, format }: Words,
+  status: TimerStatus,
+  { currency }: Profile,
+  moment: Moment,
+): string {
+  const at = 'at' in status ? status.at : moment.now;
+  const time = format.time(at, moment.zone);
+  const when = format.dayAndTime(at, moment);
+  return t(`status.${status.kind}`, { replace: { time, when, currency } });
+}
+
+/** Rounded up, so that the item is earned by the minute that is named. */
+export function describeWhen(
+  { t, format }: Words,
+  forecast: Forecast,
+  moment: Moment,
+): string {
+  return forecast === 'beyondLimit'
+    ? t('item.beyondLimit', { years: FORECAST_LIMIT_YEARS })
+    : format.dayAndTime(Math.ceil(forecast / 60) * 60, moment);
+}
+
+export function describeForecast(
+  words: Words,
+  forecast: Forecast,
+  moment: Moment,
+): string {
+  const when = describeWhen(words, forecast, moment);
+  return forecast === 'beyondLimit' ? when : words.t('item.earnedBy', { when });
+}
+
+export function describeShifts(
+  { t, format, plural }: Words,
+  seconds: number,
+  schedule: Schedule,
+): string {
+  const shifts = Math.round(costInShifts(seconds, schedule) * 10) / 10;
+  return shifts === 0
+    ? t('item.underATenth', { shifts: format.number(0.1, 1) })
+    : t(`item.shifts.${plural(shifts)}`, { shifts: format.number(shifts, 1) });
+}
+
+export function describeRate(
+  { format }: Words,
+  earner: Pay & Schedule,
+): string {
+  const { currency } = earner;
+  return format.money(
+    netHourlyRate(earner, CURRENCIES[currency].decimals),
+    currency,
+  );
+}
+
+/** "Tue 09:00 → 17:30", naming the end's day only when it is another. */
+export function describeSpan(
+  { format }: Words,
+  { start, end }: Span,
+  moment: Moment,
+): string {
+  const { zone } = moment;
+  const endText =
+    dayOf(start, zone) === dayOf(end, zone)
+      ? format.time(end, zone)
+      : format.dayAndTime(end, moment);
+  return `${format.dayAndTime(start, moment)} → ${endText}`;
+}
+
+export function weekdaysInOrder({ device }: Words): number[] {
+  return Array.from(
+    { length: 7 },
+    (_, index) => (device.firstWeekday + index) % 7,
+  );
+}
+
+export function describeWorkDays(words: Words, { workDays }: Schedule): string {
+  return weekdaysInOrder(words)
+    .filter(weekday => workDays.includes(weekday))
+    .map(weekday => words.format.weekday(weekday))
+    .join(', ');
+}
+
+/** A night shift is spelled out on the week's last: "Fri 22:00 → Sat 06:00". */
+export function describeShiftTimes(words: Words, schedule: Schedule): string {
+  const { weekday, timeOfDay } = words.format;
+  const start = timeOfDay(schedule.shiftStart);
+  const end = timeOfDay(schedule.shiftEnd);
+  const last = weekdaysInOrder(words).findLast(day =>
+    schedule.workDays.includes(day),
+  );
+  return endsNextDay(schedule) && last !== undefined
+    ? `${weekday(last)} ${start} → ${weekday((last + 1) % 7)} ${end}`
+    : `${start} → ${end}`;
+}

@@ -1,0 +1,52 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from '../components/Icon';
+import { useAccent } from '../context/appStore';
+import { useWords } from '../context/useWords';
+import { COLORS, FONTS } from '../styles/theme';
+import History from './History';
+import WishList from './WishList';
+import SettingsOverview from './settings/SettingsOverview';
+import type { ReactNode } from 'react';
+import type { IconName } from '../components/Icon';
+
+const Tab = createBottomTabNavigator();
+
+function tabIcon(name: IconName): (props: { color: string }) => ReactNode {
+  return function renderIcon({ color }) {
+    return <Icon name={name} color={color} size={22} />;
+  };
+}
+
+export default function Tabs(): ReactNode {
+  const { t } = useWords();
+  const accent = useAccent();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: accent,
+        tabBarInactiveTintColor: COLORS.muted,
+        tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12 },
+        tabBarStyle: { height: 58 + bottom },
+      }}
+    >
+      <Tab.Screen
+        name="WishList"
+        component={WishList}
+        options={{ title: t('tabs.wishList'), tabBarIcon: tabIcon('tag') }}
+      />
+      <Tab.Screen
+        name="History"
+        component={History}
+        options={{ title: t('tabs.history'), tabBarIcon: tabIcon('archive') }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsOverview}
+        options={{ title: t('tabs.settings'), tabBarIcon: tabIcon('settings') }}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,136 @@
+import { FlashList } from '@shopify/flash-list';
+import { openBrowserAsync } from 'expo-web-browser';
+import { useEffect, useMemo } from 'react';
+import { Text, View } from 'react-native';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import Page from '../../components/Page';
+import RowGap from '../../components/RowGap';
+import ProgressCard from '../../components/items/ProgressCard';
+import RunningSessionRow from '../../components/items/RunningSessionRow';
+import SessionRow from '../../components/items/SessionRow';
+import LongSessionPrompt from '../../components/timer/LongSessionPrompt';
+import Prompts from '../../components/timer/Prompts';
+import ShiftStrip from '../../components/timer/ShiftStrip';
+import TimerButtons from '../../components/timer/TimerButtons';
+import { useApp } from '../../context/appStore';
+import { removeItem, skipItem } from '../../context/itemCommands';
+import { actAndTell, showFailure } from '../../context/toasts';
+import { useWords } from '../../context/useWords';
+import { activateItem } from '../../data/itemActions';
+import { undecidedItem } from '../../data/ledger';
+import { layout, type } from '../../styles/shared';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import type { Routes } from '../../models/routes';
+import type { Session } from '../../models/session';
+
+function renderSession({ item }: { item: Session }): ReactNode {
+  return <SessionRow session={item} />;
+}
+
+export default function ItemDetail({
+  route,
+  navigation,
+}: NativeStackScreenProps<Routes, 'ItemDetail'>): ReactNode {
+  const { t, cta } = useWords();
+  const { id } = route.params;
+  const item = useApp(state => undecidedItem(state.ledger, id));
+  const running = useApp(({ ledger }) =>
+    ledger.running?.itemId === id ? ledger.running : null,
+  );
+  const allSessions = useApp(state => state.ledger.sessions);
+  const sessions = useMemo(
+    () => allSessions.filter(({ itemId }) => itemId === id).reverse(),
+    [allSessions, id],
+  );
+  useEffect(() => {
+    if (!item) navigation.popTo('Tabs');
+  }, [item, navigation]);
+  if (!item) return null;
+  const { url } = item;
+  return (
+    <Page
+      isList
+      title=""
+      onBack={() => navigation.goBack()}
+      footer={<TimerButtons item={item} />}
+      actions={
+        <>
+          {url && (
+            <IconButton
+              icon="external-link"
+              label={cta('openLink')}
+              onPress={() => openBrowserAsync(url).catch(showFailure)}
+            />
+          )}
+          <IconButton
+            icon="edit-2"
+            label={cta('edit')}
+            onPress={() => navigation.navigate('ItemEditor', { id })}
+          />
+          <IconButton
+            icon="trash-2"
+            label={cta('delete')}
+            onPress={() => removeItem(item)}
+          />
+        </>
+      }
+    >
+      <FlashList
+        data={sessions}
+        renderItem={renderSession}
+        keyExtractor={session => session.id}
+        ItemSeparatorComponent={RowGap}
+        contentContainerStyle={layout.content}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={layout.listHeader}>
+            <ProgressCard item={item} />
+            {item.active ? (
+              <>
+                <Prompts />
+                <ShiftStrip />
+              </>
+            ) : (
+              <>
+                <LongSessionPrompt />
+                <Button
+                  look="light"
+                  label={cta('setActive')}
+                  onPress={() => actAndTell(activateItem(id))}
+                />
+              </>
+            )}
+            {item.state !== 'earned' && (
+              <Button
+                look="light"
+                label={cta('skipIt')}
+                onPress={() => skipItem(item)}
+              />
+            )}
+            <View style={layout.spread}>
+              <Text role="heading" style={type.title}>
+                {t('sessions.title')}
+              </Text>
+              <Button
+                look="plain"
+                label={cta('addSession')}
+                onPress={() =>
+                  navigation.navigate('SessionEditor', { itemId: id })
+                }
+              />
+            </View>
+            {running ? (
+              <RunningSessionRow running={running} />
+            ) : (
+              sessions.length === 0 && (
+                <Text style={type.note}>{t('sessions.none')}</Text>
+              )
+            )}
+          </View>
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,8 @@
+import type { Routes } from '../models/routes';
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- only an interface can be augmented
+    interface RootParamList extends Routes {}
+  }
+}

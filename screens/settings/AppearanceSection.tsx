@@ -1,0 +1,57 @@
+import { Text } from 'react-native';
+import ChoiceField from '../../components/forms/ChoiceField';
+import SelectField from '../../components/forms/SelectField';
+import { useApp } from '../../context/appStore';
+import { useWords } from '../../context/useWords';
+import { ACCENTS, HERO_STYLES, LANGUAGES, VOICES } from '../../models/settings';
+import { type } from '../../styles/shared';
+import { ACCENT_COLORS } from '../../styles/theme';
+import type { ReactNode } from 'react';
+
+const LANGUAGE_NAMES = { en: 'English', fr: 'Français', de: 'Deutsch' };
+
+export default function AppearanceSection(): ReactNode {
+  const { t } = useWords();
+  const settings = useApp(state => state.settings);
+  const change = useApp(state => state.changeSettings);
+  return (
+    <>
+      <Text role="heading" style={type.title}>
+        {t('settings.appearance')}
+      </Text>
+      <ChoiceField
+        label={t('settings.accent')}
+        options={ACCENTS}
+        chosen={[settings.accent]}
+        nameOf={accent => t(`settings.accents.${accent}`)}
+        colorOf={accent => ACCENT_COLORS[accent]}
+        onPress={accent => change({ accent })}
+      />
+      <ChoiceField
+        label={t('settings.heroStyle')}
+        options={HERO_STYLES}
+        chosen={[settings.heroStyle]}
+        nameOf={hero => t(`settings.heroStyles.${hero}`)}
+        onPress={heroStyle => change({ heroStyle })}
+      />
+      <ChoiceField
+        label={t('settings.voice')}
+        options={VOICES}
+        chosen={[settings.voice]}
+        nameOf={voice => t(`settings.voices.${voice}`)}
+        onPress={voice => change({ voice })}
+      />
+      <SelectField
+        label={t('settings.language')}
+        options={['device', ...LANGUAGES]}
+        value={settings.language}
+        nameOf={language =>
+          language === 'device'
+            ? t('settings.deviceLanguage')
+            : LANGUAGE_NAMES[language]
+        }
+        onChange={language => change({ language })}
+      />
+    </>
+  );
+}

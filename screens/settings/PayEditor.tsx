@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { Text } from 'react-native';
+import EditorPage from '../../components/forms/EditorPage';
+import PayFields from '../../components/forms/PayFields';
+import { useApp } from '../../context/appStore';
+import { actAndTell } from '../../context/toasts';
+import { useWords } from '../../context/useWords';
+import { payDraftOf, readPayDraft } from '../../data/forms/payForm';
+import { savePay } from '../../data/profileActions';
+import { type } from '../../styles/shared';
+import type { ReactNode } from 'react';
+
+export default function PayEditor(): ReactNode {
+  const { t, device } = useWords();
+  const profile = useApp(state => state.ledger.profile);
+  const [draft, setDraft] = useState(payDraftOf(profile, device.decimalMark));
+  const [hasTried, setHasTried] = useState(false);
+  const save = (): boolean => {
+    const reading = readPayDraft(draft, device.decimalMark);
+    setHasTried(true);
+    return reading.ok && actAndTell(savePay(reading.value));
+  };
+  return (
+    <EditorPage title={t('pay.title')} draft={draft} onSave={save}>
+      <PayFields
+        draft={draft}
+        schedule={profile}
+        showsProblems={hasTried}
+        onChange={setDraft}
+      />
+      {draft.currency !== profile.currency && (
+        <Text style={type.body}>
+          {t('pay.currencyChange', { currency: draft.currency })}
+        </Text>
+      )}
+    </EditorPage>
+  );
+}
