@@ -1,0 +1,64 @@
+import de from './de';
+import en from './en';
+import fr from './fr';
+import glance from './glance';
+import deVoices from './voices/de';
+import enVoices from './voices/en';
+import frVoices from './voices/fr';
+import createWords from './words';
+
+const TEXTS = {
+  en: { ...en, glance: glance.en, cta: enVoices },
+  fr: { ...fr, glance: glance.fr, cta: frVoices },
+  de: { ...de, glance: glance.de, cta: deVoices },
+};
+const device = { language: 'de', region: 'DE', numberLocale: 'de-DE' };
+
+const mapValues = (object, change) =>
+  Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, change(value)]),
+  );
+
+const placeholdersOf = texts =>
+  typeof texts === 'string'
+    ? [...new Set(texts.match(/{{.*?}}/g))].sort()
+    : mapValues(texts, placeholdersOf);
+
+test.each(['en', 'fr', 'de'])(
+  'every call to action has three distinct voices in %s',
+  language => {
+    const counts = mapValues(
+      TEXTS[language].cta,
+      ({ cheeky, neutral, dry }) =>
+        new Set([cheeky, neutral, dry].filter(Boolean)).size,
+    );
+    expect(counts).toEqual(mapValues(enVoices, () => 3));
+  },
+);
+
+test.each(['fr', 'de'])(
+  '%s has the keys and placeholders of English',
+  language => {
+    expect(placeholdersOf(TEXTS[language])).toEqual(placeholdersOf(TEXTS.en));
+  },
+);
+
+test.each([
+  ['en', 'cheeky', 'I left at 17:30!'],
+  ['en', 'neutral', 'End at 17:30'],
+  ['fr', 'dry', 'Clore à 17:30'],
+  ['device', 'neutral', 'Um 17:30 beenden'],
+])('the language "%s" in the %s voice says "%s"', (language, voice, label) => {
+  expect(
+    createWords({ language, voice }, device).cta('endAt', { time: '17:30' }),
+  ).toBe(label);
+});
+
+test.each([
+  ['en', 'other'],
+  ['de', 'other'],
+  ['fr', 'one'],
+])('in %s, 1.5 takes the form "%s"', (language, form) => {
+  const { plural } = createWords({ language, voice: 'neutral' }, device);
+  expect([1, 1.5, 2].map(plural)).toEqual(['one', form, 'other']);
+});
