@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 import Notices from './components/Notices';
 import ErrorBoundary from './context/ErrorBoundary';
 import useStartUp from './context/useStartUp';
@@ -8,7 +9,6 @@ import Interruption from './screens/Interruption';
 import Recovery from './screens/Recovery';
 import RootStack from './screens/RootStack';
 import { layout } from './styles/shared';
-import type { ReactNode } from 'react';
 
 function renderCrash(retry: () => void): ReactNode {
   return <Interruption cause="crash" onContinue={retry} />;

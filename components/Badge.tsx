@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
+import type { ReactNode } from 'react';
 import { useAccent } from '../context/appStore';
 import { FONTS, tint } from '../styles/theme';
-import type { ReactNode } from 'react';
 
 type BadgeProps = { text: string };
 

@@ -1,8 +1,8 @@
 import { Modal, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { COLORS, GUTTER } from '../styles/theme';
 import Button from './Button';
 import MessageCard from './MessageCard';
-import type { ReactNode } from 'react';
 
 type ConfirmDialogProps = {
   title: string;

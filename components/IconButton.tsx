@@ -1,9 +1,9 @@
 import { Pressable, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 import { useAccent } from '../context/appStore';
 import { layout } from '../styles/shared';
 import { COLORS, TOUCH_TARGET } from '../styles/theme';
 import Icon from './Icon';
-import type { ReactNode } from 'react';
 import type { IconName } from './Icon';
 
 type IconButtonProps = { icon: IconName; label: string; onPress: () => void };

@@ -1,8 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useAccent } from '../context/appStore';
 import { LARGE_TEXT_SCALE, layout, type } from '../styles/shared';
 import { COLORS } from '../styles/theme';
-import type { ReactNode } from 'react';
 
 type LeadCardProps = {
   label: string;

@@ -1,8 +1,8 @@
 import { Pressable, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { layout, type } from '../styles/shared';
 import { COLORS } from '../styles/theme';
 import Icon from './Icon';
-import type { ReactNode } from 'react';
 
 type LinkRowProps = {
   name: string;

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import type { ReactNode } from 'react';
+import type { ToastConfigParams } from 'react-native-toast-message';
 import { useApp } from '../context/appStore';
 import { useWords } from '../context/useWords';
 import ToastCard from './ToastCard';
-import type { ReactNode } from 'react';
-import type { ToastConfigParams } from 'react-native-toast-message';
 
 // Clear of the tab bar and of a page's footer.
 const TOAST_OFFSET = 96;

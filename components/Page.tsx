@@ -6,11 +6,11 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 import { useWords } from '../context/useWords';
 import { LARGE_TEXT_SCALE, layout, type } from '../styles/shared';
 import { GUTTER } from '../styles/theme';
 import IconButton from './IconButton';
-import type { ReactNode } from 'react';
 
 type PageProps = {
   title: string;

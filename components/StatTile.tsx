@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { layout, type } from '../styles/shared';
 import { COLORS, FONTS } from '../styles/theme';
-import type { ReactNode } from 'react';
 
 type StatTileProps = { label: string; value: string; note?: string };
 

@@ -1,11 +1,11 @@
 import { StyleSheet, Text, View } from 'react-native';
 import Toast from 'react-native-toast-message';
+import type { ReactNode } from 'react';
 import { appStore, useApp } from '../context/appStore';
 import { useWords } from '../context/useWords';
 import { layout, type } from '../styles/shared';
 import { COLORS, GUTTER } from '../styles/theme';
 import Button from './Button';
-import type { ReactNode } from 'react';
 
 type ToastCardProps = { text?: string; kind: string };
 
@@ -36,7 +36,9 @@ export default function ToastCard({ text, kind }: ToastCardProps): ReactNode {
         kind === 'error' && { backgroundColor: COLORS.error },
       ]}
     >
-      <Text style={[type.onAccent, layout.grow]}>{text}</Text>
+      <Text numberOfLines={4} style={[type.onAccent, layout.grow]}>
+        {text}
+      </Text>
       {canUndo && <Button look="light" label={cta('undo')} onPress={undo} />}
     </View>
   );

@@ -15,10 +15,8 @@ const de: Catalogue = {
     discardBody: 'Deine Eingaben sind noch nicht gespeichert.',
   },
   onboarding: {
-    step: 'Schritt {{step}} von 2',
     payIntro:
       'Sieh jeden Preis in Stunden deiner Arbeit. Deine Eingaben bleiben auf diesem Gerät.',
-    scheduleIntro: 'Damit zählt der Timer bezahlte Zeit und lässt Pausen aus.',
   },
   pay: {
     title: 'Dein Lohn',
@@ -47,7 +45,6 @@ const de: Catalogue = {
     breakMinutes: 'Minuten Pause {{number}}',
     removeBreak: 'Pause {{number}} entfernen',
     paidHours: 'Bezahlte Zeit',
-    perShift: '{{hours}} pro Schicht',
     perWeek: '{{hours}} pro Woche · {{rate}} pro Stunde',
     paidHint: 'Vervollständige die Arbeitszeit, um sie zu sehen',
     autoTrack: 'Automatisch erfassen',
@@ -99,11 +96,9 @@ const de: Catalogue = {
   wishList: {
     emptyTitle: 'Was wünschst du dir?',
     emptyBody: 'Sieh, wie viele Arbeitsstunden es kostet, und verdiene es dir.',
-    items: 'Deine Wünsche',
     active: 'Aktiv',
     earned: 'Verdient',
     leftToEarn: 'noch zu arbeiten',
-    openItem: '{{name}} öffnen',
   },
   item: {
     addTitle: 'Neuer Wunsch',
@@ -127,10 +122,8 @@ const de: Catalogue = {
     ofPrice: 'von {{price}}',
     timeLeft: 'Restzeit',
     forecast: 'Prognose',
-    onSchedule: 'nach deiner Arbeitszeit',
     ifNext: 'wenn er als Nächstes dran ist',
     progress: 'Fortschritt',
-    decide: 'Dafür hast du {{hours}} gearbeitet. War es das wert?',
   },
   status: {
     earningUntil: 'Läuft bis {{time}}',
@@ -152,7 +145,6 @@ const de: Catalogue = {
     tracked: 'Erfasst {{hours}}',
     paid: 'Bezahlt {{hours}}',
     breaks: 'Pausen {{hours}}',
-    now: 'Jetzt {{time}}',
   },
   prompts: {
     longTitle: 'Hast du so lange gearbeitet?',
@@ -171,7 +163,6 @@ const de: Catalogue = {
     manual: 'Manuell',
     auto: 'Auto',
     running: 'Läuft',
-    now: 'jetzt',
     breaks: '{{hours}} Pause abgezogen',
     noBreaks: 'Keine Pause abgezogen',
     addTitle: 'Zeit nachtragen',
@@ -181,10 +172,8 @@ const de: Catalogue = {
     startTime: 'Startzeit',
     endDate: 'Enddatum',
     endTime: 'Endzeit',
-    credit: 'Bezahlte Zeit',
     stillRunning:
       'Dieser Eintrag läuft noch, daher lässt sich nur sein Beginn ändern.',
-    ranFromTo: 'Der Timer lief von {{start}} bis {{end}}.',
   },
   toasts: {
     deleted: '{{name}} gelöscht',
@@ -209,7 +198,6 @@ const de: Catalogue = {
     skipped: 'Verzichtet',
   },
   settings: {
-    work: 'Arbeit',
     pay: 'Lohn',
     schedule: 'Arbeitszeit',
     appearance: 'Darstellung',
@@ -221,7 +209,6 @@ const de: Catalogue = {
     voices: { cheeky: 'Frech', neutral: 'Neutral', dry: 'Trocken' },
     language: 'Sprache',
     deviceLanguage: 'Wie das Gerät',
-    about: 'Diese App',
     privacy: 'Kein Konto, kein Tracking. Deine Daten bleiben auf diesem Gerät.',
     eraseTitle: 'Alle Daten löschen?',
     eraseBody:

@@ -9,10 +9,8 @@ const en = {
     discardBody: 'What you entered has not been saved.',
   },
   onboarding: {
-    step: 'Step {{step}} of 2',
     payIntro:
       'See any price as hours of your own work. What you enter stays on this device.',
-    scheduleIntro: 'The timer uses this to count paid time and skip breaks.',
   },
   pay: {
     title: 'Your pay',
@@ -41,7 +39,6 @@ const en = {
     breakMinutes: 'Break {{number}} minutes',
     removeBreak: 'Remove break {{number}}',
     paidHours: 'Paid time',
-    perShift: '{{hours}} a shift',
     perWeek: '{{hours}} a week · {{rate}} per hour',
     paidHint: 'Complete the schedule to see it',
     autoTrack: 'Auto-track',
@@ -91,11 +88,9 @@ const en = {
   wishList: {
     emptyTitle: 'Add something you want',
     emptyBody: 'See what it costs in hours of your work, then earn it.',
-    items: 'Your items',
     active: 'Active',
     earned: 'Earned',
     leftToEarn: 'left to earn',
-    openItem: 'Open {{name}}',
   },
   item: {
     addTitle: 'Add item',
@@ -119,10 +114,8 @@ const en = {
     ofPrice: 'of {{price}}',
     timeLeft: 'Time left',
     forecast: 'Forecast',
-    onSchedule: 'on your schedule',
     ifNext: 'if you earn it next',
     progress: 'Progress',
-    decide: 'You have worked {{hours}} for this. Was it worth it?',
   },
   status: {
     earningUntil: 'Earning until {{time}}',
@@ -144,7 +137,6 @@ const en = {
     tracked: 'Tracked {{hours}}',
     paid: 'Paid {{hours}}',
     breaks: 'Breaks {{hours}}',
-    now: 'Now {{time}}',
   },
   prompts: {
     longTitle: 'Did you work all of this?',
@@ -163,7 +155,6 @@ const en = {
     manual: 'Manual',
     auto: 'Auto',
     running: 'Running',
-    now: 'now',
     breaks: '{{hours}} break deducted',
     noBreaks: 'No break deducted',
     addTitle: 'Add session',
@@ -173,9 +164,7 @@ const en = {
     startTime: 'Start time',
     endDate: 'End date',
     endTime: 'End time',
-    credit: 'Paid time',
     stillRunning: 'This session is still running, so only its start can move.',
-    ranFromTo: 'The timer ran from {{start}} to {{end}}.',
   },
   toasts: {
     deleted: 'Deleted {{name}}',
@@ -199,7 +188,6 @@ const en = {
     skipped: 'Skipped',
   },
   settings: {
-    work: 'Work',
     pay: 'Pay',
     schedule: 'Schedule',
     appearance: 'Appearance',
@@ -216,7 +204,6 @@ const en = {
     voices: { cheeky: 'Cheeky', neutral: 'Neutral', dry: 'Dry' },
     language: 'Language',
     deviceLanguage: 'Same as device',
-    about: 'This app',
     privacy: 'No account and no tracking. Your data stays on this device.',
     eraseTitle: 'Delete all data?',
     eraseBody:

@@ -11,11 +11,8 @@ const fr: Catalogue = {
     discardBody: 'Votre saisie n’a pas été enregistrée.',
   },
   onboarding: {
-    step: 'Étape {{step}} sur 2',
     payIntro:
       'Voyez chaque prix en heures de votre travail. Ce que vous saisissez reste sur cet appareil.',
-    scheduleIntro:
-      'Le chrono s’en sert pour compter le temps payé et ignorer les pauses.',
   },
   pay: {
     title: 'Votre salaire',
@@ -44,7 +41,6 @@ const fr: Catalogue = {
     breakMinutes: 'Minutes de la pause {{number}}',
     removeBreak: 'Retirer la pause {{number}}',
     paidHours: 'Temps payé',
-    perShift: '{{hours}} par jour',
     perWeek: '{{hours}} par semaine · {{rate}} de l’heure',
     paidHint: 'Complétez les horaires pour le voir',
     autoTrack: 'Suivi automatique',
@@ -97,11 +93,9 @@ const fr: Catalogue = {
   wishList: {
     emptyTitle: 'Ajoutez ce qui vous fait envie',
     emptyBody: 'Découvrez son prix en heures de travail, puis gagnez-le.',
-    items: 'Vos articles',
     active: 'Actif',
     earned: 'Gagné',
     leftToEarn: 'encore à travailler',
-    openItem: 'Ouvrir {{name}}',
   },
   item: {
     addTitle: 'Nouvel article',
@@ -126,11 +120,8 @@ const fr: Catalogue = {
     ofPrice: 'sur {{price}}',
     timeLeft: 'Temps restant',
     forecast: 'Prévision',
-    onSchedule: 'selon vos horaires',
     ifNext: 's’il passe en premier',
     progress: 'Progression',
-    decide:
-      'Cet article vous a demandé {{hours}} de travail. Les vaut-il\u00a0?',
   },
   status: {
     earningUntil: 'En cours jusqu’à {{time}}',
@@ -153,7 +144,6 @@ const fr: Catalogue = {
     tracked: 'Suivi {{hours}}',
     paid: 'Payé {{hours}}',
     breaks: 'Pauses {{hours}}',
-    now: 'Il est {{time}}',
   },
   prompts: {
     longTitle: 'Avez-vous travaillé tout ce temps\u00a0?',
@@ -171,7 +161,6 @@ const fr: Catalogue = {
     manual: 'Manuel',
     auto: 'Auto',
     running: 'En cours',
-    now: 'maintenant',
     breaks: 'Pause déduite\u00a0: {{hours}}',
     noBreaks: 'Aucune pause déduite',
     addTitle: 'Nouvelle session',
@@ -181,10 +170,8 @@ const fr: Catalogue = {
     startTime: 'Heure de début',
     endDate: 'Date de fin',
     endTime: 'Heure de fin',
-    credit: 'Temps payé',
     stillRunning:
       'Cette session est en cours\u00a0: seul son début peut changer.',
-    ranFromTo: 'Le chrono a tourné de {{start}} à {{end}}.',
   },
   toasts: {
     deleted: 'Article supprimé\u00a0: {{name}}',
@@ -210,7 +197,6 @@ const fr: Catalogue = {
     skipped: 'Écarté',
   },
   settings: {
-    work: 'Travail',
     pay: 'Salaire',
     schedule: 'Horaires',
     appearance: 'Apparence',
@@ -227,7 +213,6 @@ const fr: Catalogue = {
     voices: { cheeky: 'Taquin', neutral: 'Neutre', dry: 'Sec' },
     language: 'Langue',
     deviceLanguage: 'Comme l’appareil',
-    about: 'Cette app',
     privacy: 'Ni compte ni pistage. Vos données restent sur cet appareil.',
     eraseTitle: 'Supprimer toutes les données\u00a0?',
     eraseBody:

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import LeadCard from '../components/LeadCard';
 import MessageCard from '../components/MessageCard';
 import Page from '../components/Page';
@@ -10,10 +11,9 @@ import { useApp } from '../context/appStore';
 import { useWords } from '../context/useWords';
 import { secondsSaved } from '../data/progress';
 import { layout } from '../styles/shared';
-import type { ReactNode } from 'react';
 import type { Item } from '../models/item';
 
-function renderItem({ item }: { item: Item }): ReactNode {
+function renderItem({ item }: { item: Item }): ReactElement {
   return <HistoryRow item={item} />;
 }
 

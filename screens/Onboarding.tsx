@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Text } from 'react-native';
+import type { ReactNode } from 'react';
 import Button from '../components/Button';
 import Page from '../components/Page';
 import AutoTrackSwitch from '../components/forms/AutoTrackSwitch';
@@ -7,12 +8,10 @@ import PayFields from '../components/forms/PayFields';
 import ScheduleFields from '../components/forms/ScheduleFields';
 import { appStore } from '../context/appStore';
 import { useWords } from '../context/useWords';
-import { readPayDraft } from '../data/forms/payForm';
+import { payDraftOf, readPayDraft } from '../data/forms/payForm';
 import { readScheduleDraft, scheduleDraftOf } from '../data/forms/scheduleForm';
-import { setAutoTrack } from '../data/profileActions';
 import { STARTER_PROFILE } from '../models/profile';
 import { type } from '../styles/shared';
-import type { ReactNode } from 'react';
 import type { PayDraft } from '../data/forms/payForm';
 import type { Pay } from '../models/profile';
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, Pressable, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { billing } from '../clients/billing';
 import Button from '../components/Button';
 import Icon from '../components/Icon';
@@ -12,7 +13,6 @@ import { showToast } from '../context/toasts';
 import { useWords } from '../context/useWords';
 import { TRIAL_DAYS } from '../models/billing';
 import { layout, type } from '../styles/shared';
-import type { ReactNode } from 'react';
 import type { PurchaseResult } from '../context/purchases';
 import type { Plan, StoreProduct } from '../models/billing';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Text } from 'react-native';
+import type { ReactNode } from 'react';
 import Button from '../components/Button';
 import ConfirmDialog from '../components/ConfirmDialog';
 import MessageCard from '../components/MessageCard';
@@ -8,7 +9,6 @@ import { appStore, useApp } from '../context/appStore';
 import { showFailure } from '../context/toasts';
 import { useWords } from '../context/useWords';
 import { type } from '../styles/shared';
-import type { ReactNode } from 'react';
 import type { SavedData } from '../models/savedData';
 
 type RecoveryProps = { onRetry: () => void };

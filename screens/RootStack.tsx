@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
+import type { LinkingOptions } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useApp } from '../context/appStore';
 import Onboarding from './Onboarding';
 import Paywall from './Paywall';
@@ -10,8 +12,6 @@ import ItemEditor from './item/ItemEditor';
 import SessionEditor from './item/SessionEditor';
 import PayEditor from './settings/PayEditor';
 import ScheduleEditor from './settings/ScheduleEditor';
-import type { LinkingOptions } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import type { Routes } from '../models/routes';
 
 const Stack = createNativeStackNavigator<Routes>();

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 import Icon from '../components/Icon';
 import { useAccent } from '../context/appStore';
 import { useWords } from '../context/useWords';
@@ -7,7 +8,6 @@ import { COLORS, FONTS } from '../styles/theme';
 import History from './History';
 import WishList from './WishList';
 import SettingsOverview from './settings/SettingsOverview';
-import type { ReactNode } from 'react';
 import type { IconName } from '../components/Icon';
 
 const Tab = createBottomTabNavigator();

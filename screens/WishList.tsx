@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import Button from '../components/Button';
 import IconButton from '../components/IconButton';
 import MessageCard from '../components/MessageCard';
@@ -16,10 +17,9 @@ import { selectPremium } from '../context/createAppStore';
 import { useWords } from '../context/useWords';
 import { activeItem, canAddItem } from '../data/ledger';
 import { layout } from '../styles/shared';
-import type { ReactNode } from 'react';
 import type { Item } from '../models/item';
 
-function renderItem({ item }: { item: Item }): ReactNode {
+function renderItem({ item }: { item: Item }): ReactElement {
   // The key keeps a recycled row from inheriting another's swipe.
   return <ItemCard key={item.id} item={item} />;
 }

@@ -51,6 +51,8 @@ export const layout = StyleSheet.create({
   },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+  /** Shares a line while its text fits, so that no word is broken. */
+  fitted: { flexGrow: 1, maxWidth: '100%' },
   grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1, maxWidth: '100%' },
   middle: { alignItems: 'center', justifyContent: 'center' },

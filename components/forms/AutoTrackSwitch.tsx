@@ -1,14 +1,31 @@
-import { Switch, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useAccent } from '../../context/appStore';
 import { useWords } from '../../context/useWords';
 import { layout, type } from '../../styles/shared';
-import type { ReactNode } from 'react';
+import { COLORS } from '../../styles/theme';
 
 type AutoTrackSwitchProps = {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 };
 
+const styles = StyleSheet.create({
+  rail: {
+    backgroundColor: COLORS.muted,
+    borderRadius: 16,
+    padding: 3,
+    width: 50,
+  },
+  knob: {
+    backgroundColor: COLORS.card,
+    borderRadius: 12,
+    height: 24,
+    width: 24,
+  },
+});
+
+/** The whole row is the switch, which makes a target large enough for a thumb. */
 export default function AutoTrackSwitch({
   isOn,
   onChange,
@@ -16,17 +33,30 @@ export default function AutoTrackSwitch({
   const { t } = useWords();
   const accent = useAccent();
   return (
-    <View style={[layout.card, layout.row]}>
+    <Pressable
+      role="switch"
+      aria-checked={isOn}
+      aria-label={t('schedule.autoTrack')}
+      accessibilityHint={t('schedule.autoTrackHint')}
+      onPress={() => onChange(!isOn)}
+      style={({ pressed }) => [
+        layout.card,
+        layout.row,
+        pressed && layout.pressed,
+      ]}
+    >
       <View style={layout.grow}>
         <Text style={type.name}>{t('schedule.autoTrack')}</Text>
         <Text style={type.note}>{t('schedule.autoTrackHint')}</Text>
       </View>
-      <Switch
-        aria-label={t('schedule.autoTrack')}
-        value={isOn}
-        onValueChange={onChange}
-        trackColor={{ true: accent }}
-      />
-    </View>
+      <View
+        style={[
+          styles.rail,
+          isOn && { alignItems: 'flex-end', backgroundColor: accent },
+        ]}
+      >
+        <View style={styles.knob} />
+      </View>
+    </Pressable>
   );
 }

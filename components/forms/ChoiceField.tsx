@@ -1,9 +1,9 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useAccent } from '../../context/appStore';
 import { layout, type } from '../../styles/shared';
 import { COLORS, TOUCH_TARGET } from '../../styles/theme';
 import Field from './Field';
-import type { ReactNode } from 'react';
 import type { FieldProps } from './Field';
 
 type ChoiceFieldProps<Value> = FieldProps & {
@@ -17,6 +17,8 @@ type ChoiceFieldProps<Value> = FieldProps & {
 
 const styles = StyleSheet.create({
   group: { ...layout.pair, gap: 4 },
+  // Keeps a weekday that wraps from filling a line of its own.
+  compact: { maxWidth: '24%' },
   choice: {
     ...layout.middle,
     borderRadius: 12,
@@ -59,6 +61,7 @@ export default function ChoiceField<Value extends string | number>({
               onPress={() => onPress(option)}
               style={({ pressed }) => [
                 styles.choice,
+                role === 'checkbox' && styles.compact,
                 { backgroundColor: isChosen ? accent : COLORS.card },
                 pressed && layout.pressed,
               ]}

@@ -1,11 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import type { NavigationAction } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useWords } from '../../context/useWords';
 import Button from '../Button';
 import ConfirmDialog from '../ConfirmDialog';
 import Page from '../Page';
-import type { NavigationAction } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 
 type EditorPageProps = {
   title: string;

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useWords } from '../../context/useWords';
 import { readPayDraft } from '../../data/forms/payForm';
 import { paidSecondsPerWeek } from '../../data/schedule';
@@ -11,7 +12,6 @@ import LeadCard from '../LeadCard';
 import ChoiceField from './ChoiceField';
 import SelectField from './SelectField';
 import TextField from './TextField';
-import type { ReactNode } from 'react';
 import type { PayDraft } from '../../data/forms/payForm';
 import type { Schedule } from '../../models/profile';
 

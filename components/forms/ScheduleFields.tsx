@@ -1,4 +1,5 @@
 import { Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useWords } from '../../context/useWords';
 import {
   MAX_BREAKS,
@@ -20,7 +21,6 @@ import LeadCard from '../LeadCard';
 import ChoiceField from './ChoiceField';
 import TextField from './TextField';
 import WhenField from './WhenField';
-import type { ReactNode } from 'react';
 import type { BreakDraft, ScheduleDraft } from '../../data/forms/scheduleForm';
 import type { Pay } from '../../models/profile';
 
@@ -61,9 +61,10 @@ export default function ScheduleFields({
           </Text>
         </LeadCard>
       ) : (
-        <LeadCard label={t('schedule.paidHours')} note={t('schedule.paidHint')}>
-          <Text style={type.onAccent}>–</Text>
-        </LeadCard>
+        <LeadCard
+          label={t('schedule.paidHours')}
+          note={t('schedule.paidHint')}
+        />
       )}
       <ChoiceField
         role="checkbox"

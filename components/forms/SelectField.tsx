@@ -1,10 +1,10 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import type { ReactNode } from 'react';
 import { layout } from '../../styles/shared';
 import Button from '../Button';
 import Field from './Field';
-import type { ReactNode } from 'react';
 import type { FieldProps } from './Field';
 
 type SelectFieldProps<Value> = FieldProps & {

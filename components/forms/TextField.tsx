@@ -1,8 +1,8 @@
 import { TextInput, View } from 'react-native';
-import { layout } from '../../styles/shared';
-import Field from './Field';
 import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
+import { layout } from '../../styles/shared';
+import Field from './Field';
 import type { FieldProps } from './Field';
 
 type TextFieldProps = FieldProps &

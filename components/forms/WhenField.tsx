@@ -2,11 +2,11 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
+import type { ReactNode } from 'react';
 import { useWords } from '../../context/useWords';
 import { fromUtcDate } from '../../data/wallClock';
 import Button from '../Button';
 import Field from './Field';
-import type { ReactNode } from 'react';
 import type { FieldProps } from './Field';
 
 /** The value is "HH:mm" or "YYYY-MM-DD". */

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 import { layout } from '../../styles/shared';
 import Field from './Field';
-import type { ReactNode } from 'react';
 import type { WhenFieldProps } from './WhenField';
 
 const inputStyle = {

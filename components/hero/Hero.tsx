@@ -1,10 +1,10 @@
 import { StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useAccent, useApp } from '../../context/appStore';
 import { useWords } from '../../context/useWords';
 import { LARGE_TEXT_SCALE, layout, type } from '../../styles/shared';
 import { track } from '../../styles/theme';
 import Ring from './Ring';
-import type { ReactNode } from 'react';
 
 type HeroProps = { fraction: number; percent: number };
 

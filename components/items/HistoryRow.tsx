@@ -1,10 +1,10 @@
 import { Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { appStore } from '../../context/appStore';
 import { useWords } from '../../context/useWords';
 import { dayOf } from '../../data/wallClock';
 import { layout, type } from '../../styles/shared';
 import ItemRow from './ItemRow';
-import type { ReactNode } from 'react';
 import type { Item } from '../../models/item';
 
 type HistoryRowProps = { item: Item };

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactNode } from 'react';
 import { useApp, useMinuteMoment } from '../../context/appStore';
 import { removeItem } from '../../context/itemCommands';
 import { useWords } from '../../context/useWords';
@@ -14,7 +15,6 @@ import { COLORS } from '../../styles/theme';
 import Icon from '../Icon';
 import Ring from '../hero/Ring';
 import ItemRow from './ItemRow';
-import type { ReactNode } from 'react';
 import type { Item } from '../../models/item';
 
 type ItemCardProps = { item: Item };

@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useAccent } from '../../context/appStore';
 import { layout, type } from '../../styles/shared';
 import { track } from '../../styles/theme';
 import Badge from '../Badge';
 import Icon from '../Icon';
-import type { ReactNode } from 'react';
 import type { Item } from '../../models/item';
 
 type ItemRowProps = {

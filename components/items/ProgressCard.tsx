@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
 import { Text, View } from 'react-native';
-import { appStore, useApp, useMinuteMoment } from '../../context/appStore';
+import type { ReactNode } from 'react';
+import { useApp, useMinuteMoment } from '../../context/appStore';
 import { useWords } from '../../context/useWords';
 import { forecastItem } from '../../data/forecast';
 import { isInOwnCurrency } from '../../data/ledger';
@@ -16,7 +16,6 @@ import MessageCard from '../MessageCard';
 import StatTile from '../StatTile';
 import Hero from '../hero/Hero';
 import { useSecondsEarned, useStatusLine } from '../timer/useTimer';
-import type { ReactNode } from 'react';
 import type { Item } from '../../models/item';
 
 type ProgressCardProps = { item: Item };
@@ -28,14 +27,7 @@ export default function ProgressCard({ item }: ProgressCardProps): ReactNode {
   const moment = useMinuteMoment();
   const earned = useSecondsEarned(item);
   const status = useStatusLine(item);
-  const minute = Math.floor(moment.now / 60);
-  const forecast = useMemo(
-    () => ({
-      minute,
-      at: forecastItem(ledger, item, appStore.getState().moment),
-    }),
-    [ledger, item, minute],
-  ).at;
+  const forecast = forecastItem(ledger, item, moment);
   const price = format.money(item.price, item.currency);
   if (!isInOwnCurrency(item, ledger.profile))
     return (

@@ -1,7 +1,7 @@
+import type { ReactNode } from 'react';
 import { useApp } from '../../context/appStore';
 import { runUntil } from '../../data/running';
 import SessionRow from './SessionRow';
-import type { ReactNode } from 'react';
 import type { OpenSession } from '../../models/session';
 
 type RunningSessionRowProps = { running: OpenSession };

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { appStore } from '../../context/appStore';
 import { useWords } from '../../context/useWords';
 import { paidSecondsOf } from '../../data/sessions';
 import { spanOf } from '../../data/spans';
 import { describeSpan } from '../../locales/describe';
 import LinkRow from '../LinkRow';
-import type { ReactNode } from 'react';
 import type { Session } from '../../models/session';
 
 type SessionRowProps = { session: Session; isRunning?: boolean };

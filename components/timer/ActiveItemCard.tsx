@@ -1,4 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useApp } from '../../context/appStore';
 import { useWords } from '../../context/useWords';
 import { canRun } from '../../data/ledger';
@@ -8,7 +9,6 @@ import { COLORS, track } from '../../styles/theme';
 import LeadCard from '../LeadCard';
 import TimerButtons from './TimerButtons';
 import { useSecondsEarned, useStatusLine } from './useTimer';
-import type { ReactNode } from 'react';
 import type { Item } from '../../models/item';
 
 type ActiveItemCardProps = { item: Item };

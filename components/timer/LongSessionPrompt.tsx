@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { appStore, useApp } from '../../context/appStore';
 import { actAndTell } from '../../context/toasts';
 import { useWords } from '../../context/useWords';
@@ -12,7 +13,6 @@ import { paidSecondsOf } from '../../data/sessions';
 import { spanOf } from '../../data/spans';
 import Button from '../Button';
 import MessageCard from '../MessageCard';
-import type { ReactNode } from 'react';
 import type { Action } from '../../data/ledger';
 
 export default function LongSessionPrompt(): ReactNode {

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useApp, useMinuteMoment } from '../../context/appStore';
 import { actAndTell } from '../../context/toasts';
 import { useWords } from '../../context/useWords';
@@ -12,7 +13,6 @@ import { layout } from '../../styles/shared';
 import Button from '../Button';
 import MessageCard from '../MessageCard';
 import LongSessionPrompt from './LongSessionPrompt';
-import type { ReactNode } from 'react';
 
 // Opening the app a few seconds into a shift is not worth a question.
 const LEAST_OFFERED_SECONDS = 60;
@@ -53,7 +53,7 @@ export default function Prompts(): ReactNode {
           })}
         >
           <View style={layout.pair}>
-            <View style={layout.half}>
+            <View style={layout.fitted}>
               <Button
                 label={cta('credit')}
                 onPress={() =>
@@ -64,7 +64,7 @@ export default function Prompts(): ReactNode {
                 }
               />
             </View>
-            <View style={layout.half}>
+            <View style={layout.fitted}>
               <Button
                 look="light"
                 label={cta('dismiss')}

@@ -1,4 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
+import type { DimensionValue } from 'react-native';
 import { useAccent, useApp, useMinuteMoment } from '../../context/appStore';
 import { actAndTell } from '../../context/toasts';
 import { useWords } from '../../context/useWords';
@@ -9,8 +11,6 @@ import { describeSpan } from '../../locales/describe';
 import { layout, type } from '../../styles/shared';
 import { COLORS, track } from '../../styles/theme';
 import Button from '../Button';
-import type { ReactNode } from 'react';
-import type { DimensionValue } from 'react-native';
 import type { Span } from '../../models/time';
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { feelTap } from '../../clients/haptics';
 import { useApp } from '../../context/appStore';
 import { buyItem, skipItem } from '../../context/itemCommands';
@@ -9,7 +10,6 @@ import { isInOwnCurrency } from '../../data/ledger';
 import { resumableShift, startTimer, stopTimer } from '../../data/timerActions';
 import { layout } from '../../styles/shared';
 import Button from '../Button';
-import type { ReactNode } from 'react';
 import type { Item } from '../../models/item';
 
 type TimerButtonsProps = { item: Item; look?: 'filled' | 'light' };
@@ -35,14 +35,14 @@ export default function TimerButtons({
   if (item.state === 'earned')
     return (
       <View style={layout.pair}>
-        <View style={layout.half}>
+        <View style={layout.fitted}>
           <Button
             look={look}
             label={cta('worthIt')}
             onPress={() => buyItem(item)}
           />
         </View>
-        <View style={layout.half}>
+        <View style={layout.fitted}>
           <Button
             look={look}
             label={cta('skipIt')}

@@ -2,6 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { openBrowserAsync } from 'expo-web-browser';
 import { useEffect, useMemo } from 'react';
 import { Text, View } from 'react-native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import Page from '../../components/Page';
@@ -20,12 +22,10 @@ import { useWords } from '../../context/useWords';
 import { activateItem } from '../../data/itemActions';
 import { undecidedItem } from '../../data/ledger';
 import { layout, type } from '../../styles/shared';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
 import type { Routes } from '../../models/routes';
 import type { Session } from '../../models/session';
 
-function renderSession({ item }: { item: Session }): ReactNode {
+function renderSession({ item }: { item: Session }): ReactElement {
   return <SessionRow session={item} />;
 }
 

@@ -1,13 +1,15 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { ActivityIndicator, Text, View } from 'react-native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import IconButton from '../../components/IconButton';
 import LeadCard from '../../components/LeadCard';
 import EditorPage from '../../components/forms/EditorPage';
 import SelectField from '../../components/forms/SelectField';
 import TextField from '../../components/forms/TextField';
 import { useApp, useMinuteMoment } from '../../context/appStore';
-import { actAndTell, showToast } from '../../context/toasts';
+import { actAndTell, showFailure, showToast } from '../../context/toasts';
 import { useWords } from '../../context/useWords';
 import { forecastSeconds } from '../../data/forecast';
 import { readDraftPrice, readItemDraft } from '../../data/forms/itemForm';
@@ -25,8 +27,6 @@ import { problemOf } from '../../models/outcome';
 import { layout, type } from '../../styles/shared';
 import { COLORS } from '../../styles/theme';
 import useItemDraft from './useItemDraft';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
 import type { Routes } from '../../models/routes';
 
 // Typing adds a character at a time, and must not contact half-typed hosts.

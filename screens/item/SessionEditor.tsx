@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import EditorPage from '../../components/forms/EditorPage';
 import WhenField from '../../components/forms/WhenField';
 import { appStore } from '../../context/appStore';
@@ -19,8 +21,6 @@ import {
 import { answerLongSession } from '../../data/longSession';
 import { describeSpan } from '../../locales/describe';
 import { layout, type } from '../../styles/shared';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
 import type { Action } from '../../data/ledger';
 import type { Routes } from '../../models/routes';
 import type { Span } from '../../models/time';

@@ -1,4 +1,5 @@
 import { Text } from 'react-native';
+import type { ReactNode } from 'react';
 import ChoiceField from '../../components/forms/ChoiceField';
 import SelectField from '../../components/forms/SelectField';
 import { useApp } from '../../context/appStore';
@@ -6,7 +7,6 @@ import { useWords } from '../../context/useWords';
 import { ACCENTS, HERO_STYLES, LANGUAGES, VOICES } from '../../models/settings';
 import { type } from '../../styles/shared';
 import { ACCENT_COLORS } from '../../styles/theme';
-import type { ReactNode } from 'react';
 
 const LANGUAGE_NAMES = { en: 'English', fr: 'Français', de: 'Deutsch' };
 

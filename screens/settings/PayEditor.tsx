@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Text } from 'react-native';
+import type { ReactNode } from 'react';
 import EditorPage from '../../components/forms/EditorPage';
 import PayFields from '../../components/forms/PayFields';
 import { useApp } from '../../context/appStore';
@@ -8,7 +9,6 @@ import { useWords } from '../../context/useWords';
 import { payDraftOf, readPayDraft } from '../../data/forms/payForm';
 import { savePay } from '../../data/profileActions';
 import { type } from '../../styles/shared';
-import type { ReactNode } from 'react';
 
 export default function PayEditor(): ReactNode {
   const { t, device } = useWords();

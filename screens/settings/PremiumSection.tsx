@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useStoreCondition } from '../../clients/billing';
 import { STORE_CONDITIONS } from '../../clients/billing/localBilling';
 import Button from '../../components/Button';
@@ -10,7 +11,6 @@ import { restorePurchase } from '../../context/purchases';
 import { showToast } from '../../context/toasts';
 import { useWords } from '../../context/useWords';
 import { dayOf } from '../../data/wallClock';
-import type { ReactNode } from 'react';
 
 export default function PremiumSection(): ReactNode {
   const { t, cta, format } = useWords();

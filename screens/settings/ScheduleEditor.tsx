@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { ReactNode } from 'react';
 import EditorPage from '../../components/forms/EditorPage';
 import ScheduleFields from '../../components/forms/ScheduleFields';
 import { useApp } from '../../context/appStore';
@@ -9,7 +10,6 @@ import {
   scheduleDraftOf,
 } from '../../data/forms/scheduleForm';
 import { saveSchedule } from '../../data/profileActions';
-import type { ReactNode } from 'react';
 
 export default function ScheduleEditor(): ReactNode {
   const { t } = useWords();

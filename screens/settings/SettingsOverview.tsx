@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
+import type { ReactNode } from 'react';
 import clearImageCache from '../../clients/imageCache';
 import askForRating from '../../clients/rating';
 import Button from '../../components/Button';
@@ -22,7 +23,6 @@ import {
 import { layout, type } from '../../styles/shared';
 import AppearanceSection from './AppearanceSection';
 import PremiumSection from './PremiumSection';
-import type { ReactNode } from 'react';
 
 export default function SettingsOverview(): ReactNode {
   const words = useWords();
