@@ -123,6 +123,7 @@ const de: Catalogue = {
     timeLeft: 'Restzeit',
     forecast: 'Prognose',
     ifNext: 'wenn er als Nächstes dran ist',
+    decide: 'Dafür hast du {{hours}} gearbeitet. War es das wert?',
     progress: 'Fortschritt',
   },
   status: {

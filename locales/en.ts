@@ -115,6 +115,7 @@ const en = {
     timeLeft: 'Time left',
     forecast: 'Forecast',
     ifNext: 'if you earn it next',
+    decide: 'You have worked {{hours}} for this. Was it worth it?',
     progress: 'Progress',
   },
   status: {

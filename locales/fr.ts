@@ -121,6 +121,8 @@ const fr: Catalogue = {
     timeLeft: 'Temps restant',
     forecast: 'Prévision',
     ifNext: 's’il passe en premier',
+    decide:
+      'Cet article vous a demandé {{hours}} de travail. Les vaut-il\u00a0?',
     progress: 'Progression',
   },
   status: {
