@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { after, afterEach, before, test } from 'node:test';
 import { NIGHTS, openPhone, startBrowser } from './phone';
 
 let host;
 before(async () => {
   host = await startBrowser();
 });
+afterEach(() => Promise.all(host.browser.contexts().map(one => one.close())));
 after(() => host.stop());
 
 async function start(at, profile, price) {
@@ -202,4 +203,42 @@ test('damaged data is kept, and the last good copy opens', async () => {
   await phone.relaunch('12 08:05');
   await phone.tap('Open the last good copy');
   await phone.see('10 h 24 m');
+});
+
+for (const [answer, left] of [
+  ['Keep all of it', '81:30:00'],
+  ['Keep all and go on working', '81:30:00'],
+  ['Discard', '104:00:00'],
+]) {
+  test(`the 16 h question takes "${answer}"`, async () => {
+    const phone = await start('12 09:00', {}, '1800');
+    await phone.tap('Start');
+    await phone.relaunch('13 08:00');
+    await phone.tap(answer);
+    await phone.see(left);
+    await phone.see(answer.endsWith('working') ? 'Stop' : 'Start');
+  });
+}
+
+test('the 16 h question takes a chosen end', async () => {
+  const phone = await start('12 09:00', {}, '1800');
+  await phone.tap('Start');
+  await phone.relaunch('13 08:00');
+  await phone.tap('Choose an end time');
+  await phone.field('End date').fill('2027-01-12');
+  await phone.field('End time').fill('11:00');
+  await phone.tap('Save');
+  await phone.see('102:00:00');
+});
+
+test('an offer can be dismissed, and a running start moved', async () => {
+  const phone = await start('12 12:00', NIGHTS, '200');
+  await phone.relaunch('12 23:00');
+  await phone.tap('Dismiss');
+  await phone.open('£200');
+  assert.equal(await phone.page.getByText('Credit it').count(), 0);
+  await phone.open('Running');
+  await phone.field('Start time').fill('22:30');
+  await phone.tap('Save');
+  await phone.see('9:30:00');
 });
