@@ -18,13 +18,15 @@ function currencyOf(region: string): Currency {
   return CURRENCY_CODES.find(code => code.startsWith(region)) ?? 'USD';
 }
 
-/** Only browsers leave the clock and the week unsaid, and they have full Intl. */
+/** Browsers leave the clock and the week unsaid. */
 function usualClockIs24Hours(locale: string): boolean {
   return !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions()
     .hour12;
 }
 
 function usualFirstWeekday(locale: string): number {
+  // Hermes has no Intl.Locale; Monday is the international standard.
+  if (!Intl.Locale) return 1;
   const facts: Intl.Locale & { getWeekInfo?: () => { firstDay: number } } =
     new Intl.Locale(locale);
   return (facts.getWeekInfo?.().firstDay ?? 1) % 7;

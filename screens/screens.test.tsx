@@ -1,3 +1,4 @@
+import '../testing/screenMocks';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { useStoreCondition } from '../clients/billing';
@@ -14,25 +15,6 @@ import Paywall from './Paywall';
 jest.mock('@react-navigation/native', () => ({
   useNavigation: () => ({ isFocused: () => false }),
 }));
-jest.mock('react-native-safe-area-context', () => ({
-  useSafeAreaInsets: () => ({ top: 0, bottom: 0 }),
-}));
-jest.mock(
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  () => 'Swipeable',
-);
-jest.mock('@expo/vector-icons/Feather', () => 'Feather');
-jest.mock('expo-image', () => ({ Image: 'Image' }));
-jest.mock('expo-secure-store', () => ({
-  getItemAsync: async () => null,
-  setItemAsync: async () => {},
-}));
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en', regionCode: 'US' }],
-  getCalendars: () => [
-    { timeZone: 'UTC', uses24hourClock: true, firstWeekday: 1 },
-  ],
-}));
 
 const wait = milliseconds =>
   act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -47,17 +29,15 @@ beforeEach(async () => {
 });
 
 test('a tick renders the ticking figure and nothing else', async () => {
-  appStore
-    .getState()
-    .act(
-      addItem({
-        name: 'Camera',
-        price: '200',
-        currency: 'USD',
-        url: null,
-        imageUrl: null,
-      }),
-    );
+  appStore.getState().act(
+    addItem({
+      name: 'Camera',
+      price: '200',
+      currency: 'USD',
+      url: null,
+      imageUrl: null,
+    }),
+  );
   appStore.getState().act(startTimer('1'));
   const [item] = appStore.getState().ledger.items;
   const onRender = jest.fn();
