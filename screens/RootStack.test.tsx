@@ -10,17 +10,15 @@ async function launchFrom(link) {
   jest.useFakeTimers();
   await appStore.getState().load();
   appStore.getState().onboard(STARTER_PROFILE);
-  appStore
-    .getState()
-    .act(
-      addItem({
-        name: 'Camera',
-        price: '200',
-        currency: 'USD',
-        url: null,
-        imageUrl: null,
-      }),
-    );
+  appStore.getState().act(
+    addItem({
+      name: 'Camera',
+      price: '200',
+      currency: 'USD',
+      url: null,
+      imageUrl: null,
+    }),
+  );
   jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
   render(<RootStack />);
   await act(() => jest.advanceTimersByTimeAsync(100));
