@@ -242,3 +242,38 @@ test('an offer can be dismissed, and a running start moved', async () => {
   await phone.tap('Save');
   await phone.see('9:30:00');
 });
+
+test('a late lookup keeps what was typed meanwhile', async () => {
+  const phone = await start('12 08:00');
+  const request = new Promise(resolve => {
+    phone.page.route('**/shop/shoes', resolve);
+  });
+  await phone.tap('Add');
+  await phone.field('Link (optional)').fill(`${host.origin}/shop/shoes`);
+  const held = await request;
+  await phone.field('Name').fill('My own name');
+  await held.continue();
+  await phone.see('5 h 12 m');
+  assert.equal(await phone.field('Name').inputValue(), 'My own name');
+});
+
+test('a price in another currency is shown, never relabelled', async () => {
+  const phone = await openPhone(host, '12 08:00', 'en-US');
+  await phone.onboard();
+  await phone.context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await phone.page.evaluate(
+    `navigator.clipboard.writeText('${host.origin}/shop/shoes')`,
+  );
+  await phone.tap('Add');
+  await phone.tap('Paste');
+  await phone.see('Its price is £89.90. Enter the price in USD.');
+  assert.equal(await phone.field('Price').inputValue(), '');
+});
+
+test('a second tab takes over from the first', async () => {
+  const phone = await start('12 08:00', {}, '180');
+  await phone.see('Active');
+  await (await phone.context.newPage()).goto(host.origin);
+  await phone.tap('Use it here');
+  await phone.see('10 h 24 m');
+});
