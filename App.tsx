@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { ReactNode } from 'react';
-import Notices from './components/Notices';
+import Toasts from './components/notices/Toasts';
 import ErrorBoundary from './context/ErrorBoundary';
 import useStartUp from './context/useStartUp';
 import Interruption from './screens/Interruption';
@@ -26,7 +26,7 @@ export default function App(): ReactNode {
             <Interruption cause="otherTab" onContinue={restart} />
           )}
         </ErrorBoundary>
-        <Notices />
+        <Toasts />
         {/* eslint-disable-next-line react/style-prop-object -- this style is a name */}
         <StatusBar style="dark" />
       </SafeAreaProvider>

@@ -7,10 +7,10 @@ type BadgeProps = { text: string };
 
 const styles = StyleSheet.create({
   badge: {
-    alignSelf: 'flex-start',
     borderRadius: 4,
     fontFamily: FONTS.semibold,
     fontSize: 12,
+    maxWidth: '100%',
     paddingHorizontal: 6,
     paddingVertical: 2,
   },

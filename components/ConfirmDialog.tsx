@@ -1,4 +1,4 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 import type { ReactNode } from 'react';
 import { COLORS, GUTTER } from '../styles/theme';
 import Button from './Button';
@@ -14,11 +14,12 @@ type ConfirmDialogProps = {
 };
 
 const styles = StyleSheet.create({
-  scrim: {
-    backgroundColor: COLORS.scrim,
-    flex: 1,
+  scrim: { backgroundColor: COLORS.scrim },
+  content: {
+    flexGrow: 1,
     justifyContent: 'center',
-    padding: GUTTER,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 4 * GUTTER,
   },
 });
 
@@ -32,12 +33,16 @@ export default function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   return (
     <Modal transparent aria-label={title} onRequestClose={onCancel}>
-      <View style={styles.scrim}>
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
         <MessageCard title={title} body={body}>
           <Button label={cancelLabel} onPress={onCancel} />
           <Button look="danger" label={confirmLabel} onPress={onConfirm} />
         </MessageCard>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }

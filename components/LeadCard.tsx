@@ -1,12 +1,12 @@
 import { StyleSheet, Text, View } from 'react-native';
 import type { ReactNode } from 'react';
 import { useAccent } from '../context/appStore';
-import { LARGE_TEXT_SCALE, layout, type } from '../styles/shared';
-import { COLORS } from '../styles/theme';
+import { layout, type } from '../styles/shared';
+import { COLORS, LARGE_TEXT_SCALE } from '../styles/theme';
 
 type LeadCardProps = {
   label: string;
-  figure?: string;
+  figure?: ReactNode;
   note?: string;
   children?: ReactNode;
 };
@@ -25,7 +25,9 @@ export default function LeadCard({
   const backgroundColor = useAccent();
   return (
     <View style={[styles.card, { backgroundColor }]}>
-      <Text style={[type.value, styles.white]}>{label}</Text>
+      <Text numberOfLines={2} style={[type.value, styles.white]}>
+        {label}
+      </Text>
       <Text
         maxFontSizeMultiplier={LARGE_TEXT_SCALE}
         style={[type.figure, styles.white]}

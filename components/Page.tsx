@@ -8,24 +8,36 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ReactNode } from 'react';
 import { useWords } from '../context/useWords';
-import { LARGE_TEXT_SCALE, layout, type } from '../styles/shared';
-import { GUTTER } from '../styles/theme';
+import { layout, type } from '../styles/shared';
+import { COLORS, GUTTER, LARGE_TEXT_SCALE } from '../styles/theme';
 import IconButton from './IconButton';
+import UnsavedWarning from './notices/UnsavedWarning';
 
-type PageProps = {
-  title: string;
+export type PageProps = {
+  title?: string;
   children: ReactNode;
   onBack?: () => void;
   actions?: ReactNode;
   /** Stays in reach above the keyboard. */
   footer?: ReactNode;
-  /** The children are a list that scrolls by itself. */
-  isList?: boolean;
+  /** The children are a list or a form, which scroll by themselves. */
+  hasOwnScroll?: boolean;
 };
 
 const styles = StyleSheet.create({
-  header: { ...layout.row, gap: 8, minHeight: 68, paddingHorizontal: GUTTER },
-  footer: { paddingHorizontal: GUTTER, paddingTop: 8 },
+  header: {
+    ...layout.row,
+    gap: 8,
+    minHeight: 68,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+  },
+  footer: {
+    borderTopColor: COLORS.divider,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    paddingHorizontal: GUTTER,
+    paddingTop: 12,
+  },
 });
 
 export default function Page({
@@ -34,7 +46,7 @@ export default function Page({
   onBack,
   actions,
   footer,
-  isList = false,
+  hasOwnScroll = false,
 }: PageProps): ReactNode {
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
@@ -51,22 +63,24 @@ export default function Page({
             onPress={onBack}
           />
         )}
-        <Text
-          role="heading"
-          maxFontSizeMultiplier={LARGE_TEXT_SCALE}
-          style={[type.header, layout.grow]}
-        >
-          {title}
-        </Text>
+        <View style={layout.grow}>
+          {title !== undefined && (
+            <Text
+              role="heading"
+              maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+              style={type.header}
+            >
+              {title}
+            </Text>
+          )}
+        </View>
         {actions}
       </View>
-      {isList ? (
+      <UnsavedWarning />
+      {hasOwnScroll ? (
         children
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[layout.content, layout.stack]}
-        >
+        <ScrollView contentContainerStyle={[layout.content, layout.stack]}>
           {children}
         </ScrollView>
       )}

@@ -21,6 +21,10 @@ export function showToast(text: string, kind: ToastKind = 'info'): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** For a call to the platform that failed with nothing more to say. */
 export function showFailure(): void {
   showToast(useWords.getState().t('toasts.failed'), 'error');

@@ -7,7 +7,12 @@ import {
   HOUR,
   NIGHT_NURSE,
 } from '../testing/week';
-import { costInShifts, forecastItem, forecastSeconds } from './forecast';
+import {
+  costInShifts,
+  forecastCost,
+  forecastItem,
+  forecastSeconds,
+} from './forecast';
 import { savePay } from './profileActions';
 import { startTimer, stopTimer } from './timerActions';
 import { dayOf, instantOf, weekdayOf } from './wallClock';
@@ -94,3 +99,16 @@ it.each([
     );
   }
 });
+
+it.each([
+  [3, at('Mon 13:30')],
+  [1, null],
+])(
+  'an hour into an item, a new cost of %i h is earned at %s',
+  (hours, when) => {
+    const user = auto(5).at('Mon 11:00');
+    expect(
+      forecastCost(user.ledger, hours * HOUR, user.item(), user.moment),
+    ).toBe(when);
+  },
+);

@@ -96,6 +96,17 @@ export function forecastItem(
   return forecastSeconds(ledger, left, moment);
 }
 
+/** For a price that is still being typed. Null if it is earned already. */
+export function forecastCost(
+  ledger: Ledger,
+  seconds: number,
+  edited: Item | undefined,
+  moment: Moment,
+): Forecast | null {
+  const left = seconds - (edited ? secondsEarned(ledger, edited, moment) : 0);
+  return left > 0 ? forecastSeconds(ledger, left, moment) : null;
+}
+
 export function costInShifts(seconds: number, schedule: Schedule): number {
   return seconds / paidSecondsPerShift(schedule);
 }

@@ -55,9 +55,10 @@ test('times follow a 12-hour clock', () => {
 });
 
 test.each([
-  ['Mon+1 23:59', 'Mon 23:59'],
-  ['Tue+1 00:00', 'Tue, Jan 19 00:00'],
-  ['Mon 09:00', 'Mon, Jan 11 09:00'],
+  ['Sun 23:59', 'Sun 23:59'],
+  ['Mon+1 00:00', 'Mon, Jan 18 00:00'],
+  ['Mon 00:00', 'Mon 00:00'],
+  ['Sun-1 23:59', 'Sun, Jan 10 23:59'],
   ['2028-01-11T08:00:00Z', 'Tue, Jan 11, 2028 09:00'],
 ])('seen from Tuesday, %s is "%s"', (time, text) => {
   expect(

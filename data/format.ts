@@ -35,8 +35,11 @@ export type Formatter = {
   stopwatch: (seconds: number) => string;
   timeOfDay: (time: string) => string;
   time: (instant: Instant, zone: Zone) => string;
-  weekday: (weekday: number, width?: 'short' | 'long') => string;
-  date: (day: Day, today: Day) => string;
+  weekday: (weekday: number) => string;
+  /** A picked day: "Tue 12 Jan". */
+  date: (day: Day) => string;
+  /** The date alone: "12 Jan". */
+  dateOf: (instant: Instant, moment: Moment) => string;
   /** With a weekday when near, and with the date when that would mislead. */
   dayAndTime: (instant: Instant, moment: Moment) => string;
 };
@@ -97,9 +100,9 @@ export default function createFormatter({
   const time: Formatter['time'] = (instant, zone) =>
     timeOfDay(wallTimeOf(instant, zone).time);
 
-  const date: Formatter['date'] = (day, today) =>
+  const showDate = (day: Day, today: Day, weekday?: 'short'): string =>
     showDay(day, {
-      weekday: 'short',
+      weekday,
       day: 'numeric',
       month: 'short',
       year: Math.abs(day - today) > 180 ? 'numeric' : undefined,
@@ -110,7 +113,9 @@ export default function createFormatter({
     hours,
     timeOfDay,
     time,
-    date,
+    date: day => showDate(day, day, 'short'),
+    dateOf: (instant, { now, zone }) =>
+      showDate(dayOf(instant, zone), dayOf(now, zone)),
     percent: value => numbers({ style: 'percent' }).format(value / 100),
     money: (amount, currency, decimals) => {
       if (!isCurrency(currency))
@@ -135,15 +140,15 @@ export default function createFormatter({
         twoDigits(Math.floor(seconds / 60) % 60),
         twoDigits(seconds % 60),
       ].join(':'),
-    weekday: (weekday, width = 'short') =>
-      showDay(someDayOn(weekday), { weekday: width }),
+    weekday: weekday => showDay(someDayOn(weekday), { weekday: 'short' }),
     dayAndTime: (instant, { now, zone }) => {
       const day = dayOf(instant, zone);
       const today = dayOf(now, zone);
-      const isNear = day >= today && day < today + 7;
+      // Yesterday too, when tonight's shift began.
+      const isNear = day >= today - 1 && day < today + 6;
       const dayText = isNear
         ? showDay(day, { weekday: 'short' })
-        : date(day, today);
+        : showDate(day, today, 'short');
       return `${dayText} ${time(instant, zone)}`;
     },
   };

@@ -47,6 +47,12 @@ export function undecidedItem({ items }: Ledger, id: string): Item | undefined {
   return items.find(item => item.id === id);
 }
 
+export function findItem(ledger: Ledger, id: string): Item | undefined {
+  return (
+    undecidedItem(ledger, id) ?? ledger.history.findLast(item => item.id === id)
+  );
+}
+
 export function isInOwnCurrency(item: Item, profile: Profile): boolean {
   return item.currency === profile.currency;
 }

@@ -1,5 +1,5 @@
 import { MAX_LINK_LENGTH } from '../models/item';
-import { readLink } from './link';
+import { isPasted, readLink } from './link';
 
 const LINK = 'https://shop.example/p/42';
 
@@ -50,4 +50,19 @@ it('limits the link, not the words around it', () => {
   const longest = LINK.padEnd(MAX_LINK_LENGTH, 'x');
   expect(readLink(`Look ${longest}`)).toEqual({ ok: true, value: longest });
   expect(readLink(`${longest}x`)).toEqual({ ok: false, problem: 'tooLong' });
+});
+
+test.each([
+  ['', 'https://shop.example/a', true],
+  ['https://shop.example/shoes', 'https://mart.example/boots', true],
+  [
+    'https://shop.example/trail-shoes',
+    'https://shop.example/rain-jacket',
+    true,
+  ],
+  ['https://shop.exampl', 'https://shop.example', false],
+  ['https://shp.example/shoes', 'https://shop.example/shoes', false],
+  ['https://shop.example.org/shoes', 'https://shop.example', false],
+])('from "%s" to "%s" is a paste: %s', (before, after, expected) => {
+  expect(isPasted(before, after)).toBe(expected);
 });

@@ -7,6 +7,8 @@ export type LinkProblem = 'empty' | 'notWeb' | 'notALink' | 'tooLong';
 /** Anything longer is a pasted document, not a shared link. */
 const MAX_TEXT_LENGTH = 8 * MAX_LINK_LENGTH;
 
+const LEAST_PASTED_LENGTH = 8;
+
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const WORD_BREAK = /[\s<>"“”„«»、。，！？「」『』【】（）]+|\]\(/;
 const OPENERS = /^[([{'‘*_]+/;
@@ -81,4 +83,15 @@ export function readLink(text: string): Outcome<string, LinkProblem> {
   const authority = AUTHORITY.exec(link);
   const isSound = authority && Number(authority[1] ?? 0) <= MAX_PORT;
   return isSound ? accept(link) : refuse('notALink');
+}
+
+/** Tells a paste from typing, which must not contact half-typed hosts. */
+export function isPasted(before: string, after: string): boolean {
+  const shared = Math.min(before.length, after.length);
+  let kept = 0;
+  while (kept < shared && before[kept] === after[kept]) kept += 1;
+  for (let end = -1; kept < shared; end -= 1, kept += 1) {
+    if (before.at(end) !== after.at(end)) break;
+  }
+  return after.length - kept >= LEAST_PASTED_LENGTH;
 }

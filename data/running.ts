@@ -1,8 +1,13 @@
 import { secondsInHour, secondsInWeek } from 'date-fns/constants';
 import { activeItem, canRun, undecidedItem } from './ledger';
 import { breaksIn } from './schedule';
-import { record, recordedSpans } from './sessions';
-import { instantReaching, subtract, totalSeconds } from './spans';
+import {
+  paidSpansOf,
+  record,
+  recordedSpans,
+  sessionsEndingAfter,
+} from './sessions';
+import { clip, instantReaching, merge, subtract, totalSeconds } from './spans';
 import type { Ledger } from '../models/ledger';
 import type { OpenSession, Session } from '../models/session';
 import type { Instant, Moment, Span, Zone } from '../models/time';
@@ -74,6 +79,16 @@ export function runAhead(
 export function runningSeconds(ledger: Ledger, moment: Moment): number {
   const { running } = ledger;
   return running ? totalSeconds(runUntil(ledger, running, moment).paid) : 0;
+}
+
+/** The paid time within a span so far, on whichever item. */
+export function trackedIn(ledger: Ledger, span: Span, moment: Moment): Span[] {
+  const { running } = ledger;
+  const paid = [
+    ...sessionsEndingAfter(ledger, span.start).flatMap(paidSpansOf),
+    ...(running ? runUntil(ledger, running, moment).paid : []),
+  ];
+  return merge(clip(paid, span));
 }
 
 export function closeRunning(ledger: Ledger, moment: Moment): Ledger {

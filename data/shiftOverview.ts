@@ -1,6 +1,5 @@
-import { runUntil } from './running';
+import { trackedIn } from './running';
 import { breaksIn, shiftEndingAt, shiftFrom } from './schedule';
-import { paidSpansOf, sessionsEndingAfter } from './sessions';
 import { clip, contains, merge } from './spans';
 import type { Ledger } from '../models/ledger';
 import type { Moment, Span } from '../models/time';
@@ -24,14 +23,10 @@ export function shiftOverview(ledger: Ledger, moment: Moment): ShiftOverview {
     shift = { ...own, start: Math.min(running.startedAt, own.start) };
     breaks = running.breaks;
   }
-  const tracked = [
-    ...sessionsEndingAfter(ledger, shift.start).flatMap(paidSpansOf),
-    ...(running ? runUntil(ledger, running, moment).paid : []),
-  ];
   return {
     shift,
     isCurrent: contains(shift, moment.now),
     breaks: merge(clip(breaks, shift)),
-    tracked: merge(clip(tracked, shift)),
+    tracked: trackedIn(ledger, shift, moment),
   };
 }

@@ -98,7 +98,7 @@ const de: Catalogue = {
     emptyBody: 'Sieh, wie viele Arbeitsstunden es kostet, und verdiene es dir.',
     active: 'Aktiv',
     earned: 'Verdient',
-    leftToEarn: 'noch zu arbeiten',
+    leftToEarn: 'übrig',
   },
   item: {
     addTitle: 'Neuer Wunsch',
@@ -121,7 +121,7 @@ const de: Catalogue = {
     earnedSoFar: 'Bisher verdient',
     ofPrice: 'von {{price}}',
     timeLeft: 'Restzeit',
-    forecast: 'Prognose',
+    forecast: 'Verdient bis',
     ifNext: 'wenn er als Nächstes dran ist',
     decide: 'Dafür hast du {{hours}} gearbeitet. War es das wert?',
     progress: 'Fortschritt',
@@ -143,8 +143,8 @@ const de: Catalogue = {
   shift: {
     current: 'Diese Schicht',
     next: 'Nächste Schicht',
-    tracked: 'Erfasst {{hours}}',
-    paid: 'Bezahlt {{hours}}',
+    tracked: '{{tracked}} von {{paid}}',
+    paid: 'Bezahlt {{paid}}',
     breaks: 'Pausen {{hours}}',
   },
   prompts: {
@@ -173,6 +173,7 @@ const de: Catalogue = {
     startTime: 'Startzeit',
     endDate: 'Enddatum',
     endTime: 'Endzeit',
+    paidHint: 'Korrigiere die Zeiten, um sie zu sehen',
     stillRunning:
       'Dieser Eintrag läuft noch, daher lässt sich nur sein Beginn ändern.',
   },
@@ -217,7 +218,9 @@ const de: Catalogue = {
   },
   premium: {
     title: 'Premium',
-    pitch: 'Eine unbegrenzte Wunschliste. Alles andere ist schon gratis.',
+    unlimited: 'Unbegrenzt',
+    pitch:
+      'Die Gratisversion fasst jeweils einen Wunsch. Alles andere ist schon gratis.',
     free: 'Gratis: jeweils ein Wunsch',
     until: 'Aktiv bis {{date}}',
     forever: 'Dauerhaft aktiv',

@@ -55,6 +55,12 @@ test('a session names its end’s day only when that is another', () => {
   );
 });
 
+test('an old night is dated once', () => {
+  expect(describeSpan(words, span('Fri-2 22:00', 'Sat-2 06:00'), moment)).toBe(
+    'Fri 1 Jan 22:00 → Sat 06:00',
+  );
+});
+
 test('a forecast is rounded up to the minute', () => {
   expect(describeWhen(words, at('Tue 11:24:01'), moment)).toBe('Tue 11:25');
 });

@@ -48,15 +48,6 @@ export function describeWhen(
     : format.dayAndTime(Math.ceil(forecast / 60) * 60, moment);
 }
 
-export function describeForecast(
-  words: Words,
-  forecast: Forecast,
-  moment: Moment,
-): string {
-  const when = describeWhen(words, forecast, moment);
-  return forecast === 'beyondLimit' ? when : words.t('item.earnedBy', { when });
-}
-
 export function describeShifts(
   { t, format, plural }: Words,
   seconds: number,
@@ -66,6 +57,20 @@ export function describeShifts(
   return shifts === 0
     ? t('item.underATenth', { shifts: format.number(0.1, 1) })
     : t(`item.shifts.${plural(shifts)}`, { shifts: format.number(shifts, 1) });
+}
+
+/** "1.7 shifts · Earned by Thu 03:27". A null forecast means earned. */
+export function describeOutlook(
+  words: Words,
+  seconds: number,
+  forecast: Forecast | null,
+  schedule: Schedule,
+  moment: Moment,
+): string {
+  const shifts = describeShifts(words, seconds, schedule);
+  if (forecast === null) return `${shifts} · ${words.t('wishList.earned')}`;
+  const when = describeWhen(words, forecast, moment);
+  return `${shifts} · ${forecast === 'beyondLimit' ? when : words.t('item.earnedBy', { when })}`;
 }
 
 export function describeRate(
@@ -89,7 +94,7 @@ export function describeSpan(
   const endText =
     dayOf(start, zone) === dayOf(end, zone)
       ? format.time(end, zone)
-      : format.dayAndTime(end, moment);
+      : format.dayAndTime(end, { now: start, zone });
   return `${format.dayAndTime(start, moment)} → ${endText}`;
 }
 

@@ -113,7 +113,7 @@ const en = {
     earnedSoFar: 'Earned so far',
     ofPrice: 'of {{price}}',
     timeLeft: 'Time left',
-    forecast: 'Forecast',
+    forecast: 'Earned by',
     ifNext: 'if you earn it next',
     decide: 'You have worked {{hours}} for this. Was it worth it?',
     progress: 'Progress',
@@ -135,8 +135,8 @@ const en = {
   shift: {
     current: 'This shift',
     next: 'Next shift',
-    tracked: 'Tracked {{hours}}',
-    paid: 'Paid {{hours}}',
+    tracked: 'Tracked {{tracked}} of {{paid}}',
+    paid: 'Paid {{paid}}',
     breaks: 'Breaks {{hours}}',
   },
   prompts: {
@@ -165,6 +165,7 @@ const en = {
     startTime: 'Start time',
     endDate: 'End date',
     endTime: 'End time',
+    paidHint: 'Correct the times to see it',
     stillRunning: 'This session is still running, so only its start can move.',
   },
   toasts: {
@@ -212,7 +213,9 @@ const en = {
   },
   premium: {
     title: 'Premium',
-    pitch: 'An unlimited wish list. Everything else is already free.',
+    unlimited: 'Unlimited',
+    pitch:
+      'The free version holds one item at a time. Everything else is already free.',
     free: 'Free: one item at a time',
     until: 'Active until {{date}}',
     forever: 'Active for life',

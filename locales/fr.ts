@@ -95,7 +95,7 @@ const fr: Catalogue = {
     emptyBody: 'Découvrez son prix en heures de travail, puis gagnez-le.',
     active: 'Actif',
     earned: 'Gagné',
-    leftToEarn: 'encore à travailler',
+    leftToEarn: 'à faire',
   },
   item: {
     addTitle: 'Nouvel article',
@@ -119,7 +119,7 @@ const fr: Catalogue = {
     earnedSoFar: 'Déjà gagné',
     ofPrice: 'sur {{price}}',
     timeLeft: 'Temps restant',
-    forecast: 'Prévision',
+    forecast: 'Gagné d’ici',
     ifNext: 's’il passe en premier',
     decide:
       'Cet article vous a demandé {{hours}} de travail. Les vaut-il\u00a0?',
@@ -143,8 +143,8 @@ const fr: Catalogue = {
   shift: {
     current: 'Service en cours',
     next: 'Prochain service',
-    tracked: 'Suivi {{hours}}',
-    paid: 'Payé {{hours}}',
+    tracked: '{{tracked}} sur {{paid}}',
+    paid: 'Payé {{paid}}',
     breaks: 'Pauses {{hours}}',
   },
   prompts: {
@@ -172,6 +172,7 @@ const fr: Catalogue = {
     startTime: 'Heure de début',
     endDate: 'Date de fin',
     endTime: 'Heure de fin',
+    paidHint: 'Corrigez les heures pour le voir',
     stillRunning:
       'Cette session est en cours\u00a0: seul son début peut changer.',
   },
@@ -222,7 +223,9 @@ const fr: Catalogue = {
   },
   premium: {
     title: 'Premium',
-    pitch: 'Une liste d’envies illimitée. Tout le reste est déjà gratuit.',
+    unlimited: 'Sans limite',
+    pitch:
+      'La version gratuite suit un seul article à la fois. Tout le reste est déjà gratuit.',
     free: 'Gratuit\u00a0: un article à la fois',
     until: 'Actif jusqu’au {{date}}',
     forever: 'Actif à vie',

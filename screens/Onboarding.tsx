@@ -1,9 +1,9 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { Text } from 'react-native';
 import type { ReactNode } from 'react';
-import Button from '../components/Button';
-import Page from '../components/Page';
 import AutoTrackSwitch from '../components/forms/AutoTrackSwitch';
+import FormPage from '../components/forms/FormPage';
 import PayFields from '../components/forms/PayFields';
 import ScheduleFields from '../components/forms/ScheduleFields';
 import { appStore } from '../context/appStore';
@@ -12,11 +12,19 @@ import { payDraftOf, readPayDraft } from '../data/forms/payForm';
 import { readScheduleDraft, scheduleDraftOf } from '../data/forms/scheduleForm';
 import { STARTER_PROFILE } from '../models/profile';
 import { type } from '../styles/shared';
+import useStackOptions from './useStackOptions';
 import type { PayDraft } from '../data/forms/payForm';
 import type { Pay } from '../models/profile';
 
+const Steps = createNativeStackNavigator<{
+  PayStep: undefined;
+  ScheduleStep: { pay: Pay };
+}>();
+
+/** The drafts live above the steps, so that going back loses nothing. */
 export default function Onboarding(): ReactNode {
   const { t, cta, device } = useWords();
+  const options = useStackOptions();
   const [payDraft, setPayDraft] = useState<PayDraft>({
     ...payDraftOf(STARTER_PROFILE, device.decimalMark),
     payAmount: '',
@@ -26,55 +34,51 @@ export default function Onboarding(): ReactNode {
     scheduleDraftOf(STARTER_PROFILE),
   );
   const [autoTrack, setAutoTrack] = useState(false);
-  const [hasTried, setHasTried] = useState(false);
-  const [pay, setPay] = useState<Pay | null>(null);
+  const payReading = readPayDraft(payDraft, device.decimalMark);
   const schedule = readScheduleDraft(scheduleDraft);
-
-  if (!pay) {
-    const next = (): void => {
-      const reading = readPayDraft(payDraft, device.decimalMark);
-      setHasTried(true);
-      if (reading.ok) setPay(reading.value);
-    };
-    return (
-      <Page
-        key="pay"
-        title={t('pay.title')}
-        footer={<Button label={cta('next')} onPress={next} />}
-      >
-        <Text style={type.body}>{t('onboarding.payIntro')}</Text>
-        <PayFields
-          draft={payDraft}
-          schedule={schedule.ok ? schedule.value : STARTER_PROFILE}
-          showsProblems={hasTried}
-          onChange={setPayDraft}
-        />
-      </Page>
-    );
-  }
-  const finish = (): void => {
+  const finish = (pay: Pay): void => {
     if (schedule.ok)
       appStore.getState().onboard({ ...pay, ...schedule.value, autoTrack });
   };
+
   return (
-    <Page
-      key="schedule"
-      title={t('schedule.title')}
-      onBack={() => setPay(null)}
-      footer={
-        <Button
-          label={cta('finish')}
-          disabled={!schedule.ok}
-          onPress={finish}
-        />
-      }
-    >
-      <ScheduleFields
-        draft={scheduleDraft}
-        pay={pay}
-        onChange={setScheduleDraft}
-      />
-      <AutoTrackSwitch isOn={autoTrack} onChange={setAutoTrack} />
-    </Page>
+    <Steps.Navigator screenOptions={options}>
+      <Steps.Screen name="PayStep">
+        {({ navigation }) => (
+          <FormPage
+            title={t('pay.title')}
+            submitLabel={cta('next')}
+            onSubmit={() => {
+              if (payReading.ok)
+                navigation.navigate('ScheduleStep', { pay: payReading.value });
+            }}
+          >
+            <Text style={type.body}>{t('onboarding.payIntro')}</Text>
+            <PayFields
+              draft={payDraft}
+              schedule={schedule.ok ? schedule.value : STARTER_PROFILE}
+              onChange={setPayDraft}
+            />
+          </FormPage>
+        )}
+      </Steps.Screen>
+      <Steps.Screen name="ScheduleStep">
+        {({ navigation, route }) => (
+          <FormPage
+            title={t('schedule.title')}
+            onBack={() => navigation.goBack()}
+            submitLabel={cta('finish')}
+            onSubmit={() => finish(route.params.pay)}
+          >
+            <ScheduleFields
+              draft={scheduleDraft}
+              pay={route.params.pay}
+              onChange={setScheduleDraft}
+            />
+            <AutoTrackSwitch isOn={autoTrack} onChange={setAutoTrack} />
+          </FormPage>
+        )}
+      </Steps.Screen>
+    </Steps.Navigator>
   );
 }

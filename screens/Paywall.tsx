@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, Pressable, Text, View } from 'react-native';
+import { ActivityIndicator, Text, View } from 'react-native';
 import type { ReactNode } from 'react';
 import { billing } from '../clients/billing';
 import Button from '../components/Button';
-import Icon from '../components/Icon';
 import IconButton from '../components/IconButton';
+import LeadCard from '../components/LeadCard';
 import Page from '../components/Page';
+import PlanRow from '../components/PlanRow';
 import { useAccent } from '../context/appStore';
 import { buyPlan, restorePurchase } from '../context/purchases';
 import { showToast } from '../context/toasts';
 import { useWords } from '../context/useWords';
-import { TRIAL_DAYS } from '../models/billing';
 import { layout, type } from '../styles/shared';
 import type { PurchaseResult } from '../context/purchases';
 import type { Plan, StoreProduct } from '../models/billing';
@@ -48,12 +48,6 @@ export default function Paywall(): ReactNode {
     showToast(t('premium.unlocked'));
     if (navigation.isFocused()) navigation.goBack();
   };
-  const describe = ({ id, price, trialEligible }: StoreProduct): string =>
-    [
-      t(`premium.plans.${id}`),
-      t(`premium.terms.${id}`, { price }),
-      ...(trialEligible ? [t('premium.trial', { days: TRIAL_DAYS })] : []),
-    ].join(' · ');
 
   return (
     <Page
@@ -89,31 +83,24 @@ export default function Paywall(): ReactNode {
         </View>
       }
     >
-      <Text style={type.body}>{t('premium.pitch')}</Text>
+      <LeadCard
+        label={t('tabs.wishList')}
+        figure={t('premium.unlimited')}
+        note={t('premium.pitch')}
+      />
       <View
         role="radiogroup"
         aria-label={t('premium.plan')}
         style={layout.tightStack}
       >
         {products?.map(product => (
-          <Pressable
+          <PlanRow
             key={product.id}
-            role="radio"
-            aria-checked={product.id === plan}
+            product={product}
+            isChosen={product.id === plan}
             disabled={isWaiting}
             onPress={() => setPlan(product.id)}
-            style={({ pressed }) => [
-              layout.card,
-              layout.row,
-              pressed && layout.pressed,
-            ]}
-          >
-            <Icon
-              name={product.id === plan ? 'check-circle' : 'circle'}
-              color={accent}
-            />
-            <Text style={[type.name, layout.grow]}>{describe(product)}</Text>
-          </Pressable>
+          />
         ))}
       </View>
       {isWaiting ? (

@@ -12,6 +12,7 @@ import ItemEditor from './item/ItemEditor';
 import SessionEditor from './item/SessionEditor';
 import PayEditor from './settings/PayEditor';
 import ScheduleEditor from './settings/ScheduleEditor';
+import useStackOptions from './useStackOptions';
 import type { Routes } from '../models/routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -28,9 +29,10 @@ const linking: LinkingOptions<Routes> = {
 
 export default function RootStack(): ReactNode {
   const onboarded = useApp(state => state.settings.onboarded);
+  const options = useStackOptions();
   return (
     <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={options}>
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

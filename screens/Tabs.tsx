@@ -1,16 +1,38 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ReactNode } from 'react';
 import Icon from '../components/Icon';
 import { useAccent } from '../context/appStore';
 import { useWords } from '../context/useWords';
-import { COLORS, FONTS } from '../styles/theme';
+import { COLORS, FONTS, LARGE_TEXT_SCALE } from '../styles/theme';
 import History from './History';
 import WishList from './WishList';
 import SettingsOverview from './settings/SettingsOverview';
 import type { IconName } from '../components/Icon';
 
 const Tab = createBottomTabNavigator();
+
+const styles = StyleSheet.create({
+  label: { fontFamily: FONTS.medium, fontSize: 12 },
+});
+
+function renderLabel({
+  color,
+  children,
+}: {
+  color: string;
+  children: string;
+}): ReactNode {
+  return (
+    <Text
+      maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+      style={[styles.label, { color }]}
+    >
+      {children}
+    </Text>
+  );
+}
 
 function tabIcon(name: IconName): (props: { color: string }) => ReactNode {
   return function renderIcon({ color }) {
@@ -28,8 +50,9 @@ export default function Tabs(): ReactNode {
         headerShown: false,
         tabBarActiveTintColor: accent,
         tabBarInactiveTintColor: COLORS.muted,
-        tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12 },
-        tabBarStyle: { height: 58 + bottom },
+        tabBarLabel: renderLabel,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: 62 + bottom },
       }}
     >
       <Tab.Screen

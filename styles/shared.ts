@@ -1,17 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { COLORS, FONTS, GUTTER } from './theme';
 
-/** Headings and large figures grow less with the system's text size. */
-export const LARGE_TEXT_SCALE = 1.4;
-
 export const type = StyleSheet.create({
   header: { fontFamily: FONTS.bold, fontSize: 28, color: COLORS.text },
-  figure: {
-    fontFamily: FONTS.bold,
-    fontSize: 32,
-    color: COLORS.text,
-    fontVariant: ['tabular-nums'],
-  },
+  figure: { fontFamily: FONTS.bold, fontSize: 32, color: COLORS.text },
+  /** Digits of one width, so that a ticking figure stands still. */
+  ticking: { fontVariant: ['tabular-nums'] },
   title: { fontFamily: FONTS.semibold, fontSize: 18, color: COLORS.text },
   value: { fontFamily: FONTS.semibold, fontSize: 16, color: COLORS.text },
   name: { fontFamily: FONTS.medium, fontSize: 16, color: COLORS.text },
@@ -27,17 +21,12 @@ export const layout = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   stack: { gap: GUTTER },
   tightStack: { gap: 8 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap' },
   card: {
     backgroundColor: COLORS.card,
     borderRadius: 16,
     padding: GUTTER,
     gap: 12,
-  },
-  /** A card whose rows reach its edges. */
-  rowCard: {
-    backgroundColor: COLORS.card,
-    borderRadius: 16,
-    overflow: 'hidden',
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   /** Two ends of a line, which become two lines when the text is long. */
@@ -49,17 +38,11 @@ export const layout = StyleSheet.create({
     columnGap: 12,
     rowGap: 4,
   },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
-  /** Shares a line while its text fits, so that no word is broken. */
-  fitted: { flexGrow: 1, maxWidth: '100%' },
   grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1, maxWidth: '100%' },
   middle: { alignItems: 'center', justifyContent: 'center' },
-  listHeader: { gap: GUTTER, paddingBottom: GUTTER },
   centered: { textAlign: 'center' },
   input: {
-    ...type.name,
     backgroundColor: COLORS.card,
     borderColor: COLORS.divider,
     borderRadius: 12,

@@ -27,6 +27,9 @@ export const FONTS = {
   bold: 'MonaSans_700Bold',
 } as const;
 
+/** Headers, large figures and tab labels grow less with the system's text size. */
+export const LARGE_TEXT_SCALE = 1.4;
+
 export const GUTTER = 16;
 
 /** The least size of anything that can be tapped. */

@@ -7,6 +7,7 @@ jest.mock(
   'react-native-gesture-handler/ReanimatedSwipeable',
   () => 'Swipeable',
 );
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => false }));
 jest.mock('@expo/vector-icons/Feather', () => 'Feather');
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-secure-store', () => ({

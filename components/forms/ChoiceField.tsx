@@ -1,8 +1,14 @@
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import type { ReactNode } from 'react';
 import { useAccent } from '../../context/appStore';
 import { layout, type } from '../../styles/shared';
-import { COLORS, TOUCH_TARGET } from '../../styles/theme';
+import { COLORS, GUTTER, TOUCH_TARGET } from '../../styles/theme';
 import Field from './Field';
 import type { FieldProps } from './Field';
 
@@ -15,17 +21,18 @@ type ChoiceFieldProps<Value> = FieldProps & {
   onPress: (option: Value) => void;
 };
 
+const GAP = 4;
+
 const styles = StyleSheet.create({
-  group: { ...layout.pair, gap: 4 },
+  group: { ...layout.wrap, gap: GAP },
   // Keeps a weekday that wraps from filling a line of its own.
-  compact: { maxWidth: '24%' },
+  compact: { maxWidth: '24%', padding: 4 },
   choice: {
     ...layout.middle,
     borderRadius: 12,
     flexGrow: 1,
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
     padding: 6,
   },
 });
@@ -41,6 +48,12 @@ export default function ChoiceField<Value extends string | number>({
   onPress,
 }: ChoiceFieldProps<Value>): ReactNode {
   const accent = useAccent();
+  const { width } = useWindowDimensions();
+  // Equal widths while the names fit, and a new line when they do not.
+  const minWidth = Math.max(
+    TOUCH_TARGET,
+    Math.floor((width - 2 * GUTTER + GAP) / options.length - GAP),
+  );
   return (
     <Field label={label} error={error}>
       <View
@@ -62,7 +75,7 @@ export default function ChoiceField<Value extends string | number>({
               style={({ pressed }) => [
                 styles.choice,
                 role === 'checkbox' && styles.compact,
-                { backgroundColor: isChosen ? accent : COLORS.card },
+                { backgroundColor: isChosen ? accent : COLORS.card, minWidth },
                 pressed && layout.pressed,
               ]}
             >

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useWords } from '../../context/useWords';
 import Button from '../Button';
 import ConfirmDialog from '../ConfirmDialog';
-import Page from '../Page';
+import FormPage from './FormPage';
 
 type EditorPageProps = {
   title: string;
@@ -39,17 +39,13 @@ export default function EditorPage({
     navigation.goBack();
   };
   return (
-    <Page
+    <FormPage
       title={title}
       onBack={() => navigation.goBack()}
-      footer={
-        <Button
-          label={cta('save')}
-          onPress={() => {
-            if (!isDone.current && onSave()) close();
-          }}
-        />
-      }
+      submitLabel={cta('save')}
+      onSubmit={() => {
+        if (!isDone.current && onSave()) close();
+      }}
     >
       {children}
       {onDelete && (
@@ -72,6 +68,6 @@ export default function EditorPage({
           onCancel={() => setExit(null)}
         />
       )}
-    </Page>
+    </FormPage>
   );
 }

@@ -1,18 +1,38 @@
+import { useContext, useEffect, useRef } from 'react';
 import { Text, View } from 'react-native';
 import type { ReactNode } from 'react';
 import { layout, type } from '../../styles/shared';
+import { FormContext } from './FormScroll';
 
-export type FieldProps = { label: string; error?: string; isHalf?: boolean };
+export type FieldProps = { label: string; error?: string };
 
+type FieldFrameProps = Partial<FieldProps> & {
+  isFocused?: boolean;
+  children: ReactNode;
+};
+
+/** Without a label, it gives a row of fields one error. */
 export default function Field({
   label,
   error,
-  isHalf = false,
+  isFocused = false,
   children,
-}: FieldProps & { children: ReactNode }): ReactNode {
+}: FieldFrameProps): ReactNode {
+  const { followFocus, showProblem } = useContext(FormContext) ?? {};
+  const frame = useRef<View>(null);
+
+  useEffect(
+    () =>
+      isFocused && frame.current ? followFocus?.(frame.current) : undefined,
+    [followFocus, isFocused],
+  );
+  useEffect(() => {
+    if (error && frame.current) showProblem?.(frame.current, error);
+  }, [showProblem, error]);
+
   return (
-    <View style={[layout.tightStack, isHalf && layout.half]}>
-      <Text style={type.label}>{label}</Text>
+    <View ref={frame} collapsable={false} style={layout.tightStack}>
+      {label ? <Text style={type.label}>{label}</Text> : null}
       {children}
       {error ? (
         <Text role="alert" style={type.error}>

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import type { ReactNode } from 'react';
 import { useWords } from '../../context/useWords';
 import { readPayDraft } from '../../data/forms/payForm';
@@ -7,8 +6,8 @@ import { describeProblem, describeRate } from '../../locales/describe';
 import { CURRENCY_CODES } from '../../models/currency';
 import { problemOf } from '../../models/outcome';
 import { PAY_PERIODS } from '../../models/profile';
-import { layout } from '../../styles/shared';
 import LeadCard from '../LeadCard';
+import Pair from '../Pair';
 import ChoiceField from './ChoiceField';
 import SelectField from './SelectField';
 import TextField from './TextField';
@@ -18,20 +17,18 @@ import type { Schedule } from '../../models/profile';
 type PayFieldsProps = {
   draft: PayDraft;
   schedule: Schedule;
-  showsProblems: boolean;
   onChange: (draft: PayDraft) => void;
 };
 
 export default function PayFields({
   draft,
   schedule,
-  showsProblems,
   onChange,
 }: PayFieldsProps): ReactNode {
   const words = useWords();
   const { t, format, device } = words;
   const reading = readPayDraft(draft, device.decimalMark);
-  const problems = showsProblems ? problemOf(reading) : undefined;
+  const problems = problemOf(reading);
   const hours = format.hours(paidSecondsPerWeek(schedule));
   return (
     <>
@@ -53,9 +50,8 @@ export default function PayFields({
         error={describeProblem(words, problems?.payAmount)}
         onChange={payAmount => onChange({ ...draft, payAmount })}
       />
-      <View style={layout.pair}>
+      <Pair>
         <SelectField
-          isHalf
           label={t('pay.period')}
           options={PAY_PERIODS}
           value={draft.payPeriod}
@@ -63,13 +59,12 @@ export default function PayFields({
           onChange={payPeriod => onChange({ ...draft, payPeriod })}
         />
         <SelectField
-          isHalf
           label={t('pay.currency')}
           options={CURRENCY_CODES}
           value={draft.currency}
           onChange={currency => onChange({ ...draft, currency })}
         />
-      </View>
+      </Pair>
       <ChoiceField<'net' | 'gross'>
         label={t('pay.basis')}
         options={['net', 'gross']}

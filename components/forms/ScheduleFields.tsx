@@ -1,4 +1,4 @@
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import type { ReactNode } from 'react';
 import { useWords } from '../../context/useWords';
 import {
@@ -14,12 +14,12 @@ import {
   weekdaysInOrder,
 } from '../../locales/describe';
 import { problemOf } from '../../models/outcome';
-import { layout, type } from '../../styles/shared';
+import { type } from '../../styles/shared';
 import Button from '../Button';
-import IconButton from '../IconButton';
 import LeadCard from '../LeadCard';
+import Pair from '../Pair';
+import BreakFields from './BreakFields';
 import ChoiceField from './ChoiceField';
-import TextField from './TextField';
 import WhenField from './WhenField';
 import type { BreakDraft, ScheduleDraft } from '../../data/forms/scheduleForm';
 import type { Pay } from '../../models/profile';
@@ -83,7 +83,7 @@ export default function ScheduleFields({
         }
       />
       <Text style={type.note}>{t('schedule.workDaysHint')}</Text>
-      <View style={layout.pair}>
+      <Pair>
         <WhenField
           mode="time"
           label={t('schedule.start')}
@@ -98,37 +98,24 @@ export default function ScheduleFields({
           error={describeProblem(words, problems?.shiftEnd)}
           onChange={shiftEnd => onChange({ ...draft, shiftEnd })}
         />
-      </View>
-      <Text style={type.title}>{t('schedule.breaks')}</Text>
+      </Pair>
+      <Text role="heading" style={type.title}>
+        {t('schedule.breaks')}
+      </Text>
       {breaks.map((row, index) => (
-        <View key={row.key} style={layout.pair}>
-          <WhenField
-            mode="time"
-            label={t('schedule.breakStart', { number: index + 1 })}
-            value={row.start}
-            onChange={start => changeBreak({ ...row, start })}
-          />
-          <TextField
-            isHalf
-            inputMode="numeric"
-            label={t('schedule.breakMinutes', { number: index + 1 })}
-            value={row.minutes}
-            error={describeProblem(words, problems?.breaks[index])}
-            onChange={minutes => changeBreak({ ...row, minutes })}
-            accessory={
-              <IconButton
-                icon="x"
-                label={t('schedule.removeBreak', { number: index + 1 })}
-                onPress={() =>
-                  onChange({
-                    ...draft,
-                    breaks: breaks.filter(other => other !== row),
-                  })
-                }
-              />
-            }
-          />
-        </View>
+        <BreakFields
+          key={row.key}
+          number={index + 1}
+          draft={row}
+          problem={problems?.breaks[index]}
+          onChange={changeBreak}
+          onRemove={() =>
+            onChange({
+              ...draft,
+              breaks: breaks.filter(other => other !== row),
+            })
+          }
+        />
       ))}
       {breaks.length < MAX_BREAKS && (
         <Button

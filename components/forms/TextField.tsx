@@ -1,39 +1,60 @@
+import { useContext, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
-import { layout } from '../../styles/shared';
+import { useAccent } from '../../context/appStore';
+import { layout, type } from '../../styles/shared';
 import Field from './Field';
+import { FormContext } from './FormScroll';
 import type { FieldProps } from './Field';
 
 type TextFieldProps = FieldProps &
-  Pick<TextInputProps, 'inputMode' | 'onBlur'> & {
+  Pick<TextInputProps, 'inputMode'> & {
     value: string;
     onChange: (text: string) => void;
+    onLeave?: () => void;
     accessory?: ReactNode;
   };
 
+/** Its error waits until the user has left some text in it, or has submitted. */
 export default function TextField({
   label,
   error,
-  isHalf,
   value,
   onChange,
   inputMode,
-  onBlur,
+  onLeave,
   accessory,
 }: TextFieldProps): ReactNode {
+  const accent = useAccent();
+  const hasTried = useContext(FormContext)?.hasTried;
+  const [isFocused, setIsFocused] = useState(false);
+  const [wasLeft, setWasLeft] = useState(false);
+  const shownError = hasTried || (wasLeft && value) ? error : undefined;
+  const leave = (): void => {
+    setIsFocused(false);
+    setWasLeft(value !== '');
+    onLeave?.();
+  };
   return (
-    <Field label={label} error={error} isHalf={isHalf}>
+    <Field label={label} error={shownError} isFocused={isFocused}>
       <View style={layout.row}>
         <TextInput
           aria-label={label}
           value={value}
           onChangeText={onChange}
           inputMode={inputMode}
-          onBlur={onBlur}
+          onFocus={() => setIsFocused(true)}
+          onBlur={leave}
           autoCapitalize={inputMode ? 'none' : 'sentences'}
           autoCorrect={!inputMode}
-          style={[layout.input, layout.grow, error ? layout.invalid : null]}
+          style={[
+            type.name,
+            layout.input,
+            layout.grow,
+            isFocused && { borderColor: accent, outlineColor: accent },
+            shownError ? layout.invalid : null,
+          ]}
         />
         {accessory}
       </View>

@@ -1,12 +1,13 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { ReactNode } from 'react';
 import { useWords } from '../../context/useWords';
 import { fromUtcDate } from '../../data/wallClock';
-import Button from '../Button';
 import Field from './Field';
+import PickerButton from './PickerButton';
+import WheelSheet from './WheelSheet';
 import type { FieldProps } from './Field';
 
 /** The value is "HH:mm" or "YYYY-MM-DD". */
@@ -15,6 +16,8 @@ export type WhenFieldProps = FieldProps & {
   value: string;
   onChange: (text: string) => void;
 };
+
+const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });
 
 export default function WhenField({
   label,
@@ -35,32 +38,31 @@ export default function WhenField({
         : picked.toISOString().slice(0, 10),
     );
   const { day } = fromUtcDate(date);
+  const text = mode === 'time' ? format.timeOfDay(value) : format.date(day);
+  const openDialog = (): void =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: date,
+      timeZoneName: 'UTC',
+      is24Hour: device.uses24HourClock,
+      onValueChange: pick,
+    });
   return (
-    <Field label={label} error={error} isHalf>
+    <Field label={label} error={error}>
       {Platform.OS === 'android' ? (
-        <Button
-          look="light"
-          label={
-            mode === 'time' ? format.timeOfDay(value) : format.date(day, day)
-          }
-          onPress={() =>
-            DateTimePickerAndroid.open({
-              mode,
-              value: date,
-              timeZoneName: 'UTC',
-              is24Hour: device.uses24HourClock,
-              onValueChange: pick,
-            })
-          }
-        />
+        <PickerButton label={label} text={text} onPress={openDialog} />
       ) : (
-        <DateTimePicker
-          accessibilityLabel={label}
-          mode={mode}
-          value={date}
-          timeZoneName="UTC"
-          onValueChange={pick}
-        />
+        <WheelSheet label={label} text={text}>
+          <DateTimePicker
+            accessibilityLabel={label}
+            display="spinner"
+            mode={mode}
+            value={date}
+            timeZoneName="UTC"
+            onValueChange={pick}
+            style={styles.wheel}
+          />
+        </WheelSheet>
       )}
     </Field>
   );

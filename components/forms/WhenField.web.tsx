@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 import type { ReactNode } from 'react';
-import { layout } from '../../styles/shared';
+import { layout, type } from '../../styles/shared';
 import Field from './Field';
 import type { WhenFieldProps } from './WhenField';
 
 const inputStyle = {
-  ...StyleSheet.flatten(layout.input),
+  ...StyleSheet.flatten([type.name, layout.input]),
   borderStyle: 'solid',
   boxSizing: 'border-box',
-  padding: '0 8px',
+  padding: '0 8px 0 12px',
   width: '100%',
 } as const;
 
@@ -20,7 +20,7 @@ export default function WhenField({
   onChange,
 }: WhenFieldProps): ReactNode {
   return (
-    <Field label={label} error={error} isHalf>
+    <Field label={label} error={error}>
       <input
         aria-label={label}
         type={mode}

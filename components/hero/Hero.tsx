@@ -1,35 +1,30 @@
 import { StyleSheet, Text, View } from 'react-native';
 import type { ReactNode } from 'react';
-import { useAccent, useApp } from '../../context/appStore';
+import { useApp } from '../../context/appStore';
 import { useWords } from '../../context/useWords';
-import { LARGE_TEXT_SCALE, layout, type } from '../../styles/shared';
-import { track } from '../../styles/theme';
+import { fractionEarned, percentEarned } from '../../data/progress';
+import { layout, type } from '../../styles/shared';
+import { LARGE_TEXT_SCALE } from '../../styles/theme';
+import useSecondsEarned from '../timer/useSecondsEarned';
+import Blocks from './Blocks';
+import Jar from './Jar';
 import Ring from './Ring';
+import type { Item } from '../../models/item';
 
-type HeroProps = { fraction: number; percent: number };
+type HeroProps = { item: Item };
 
 const SIZE = 168;
-const BLOCKS = Array.from({ length: 100 }, (_, index) => index);
 
 const styles = StyleSheet.create({
-  hero: { ...layout.row, flexWrap: 'wrap', justifyContent: 'center' },
-  jar: {
-    borderRadius: 32,
-    borderTopLeftRadius: 12,
-    borderTopRightRadius: 12,
-    height: SIZE,
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-    width: 120,
-  },
-  grid: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 2, width: SIZE },
-  block: { borderRadius: 3, height: 15, width: 15 },
+  hero: { ...layout.wrap, ...layout.middle, gap: 20 },
 });
 
-export default function Hero({ fraction, percent }: HeroProps): ReactNode {
+export default function Hero({ item }: HeroProps): ReactNode {
   const { t, format } = useWords();
-  const accent = useAccent();
   const heroStyle = useApp(state => state.settings.heroStyle);
+  const earned = useSecondsEarned(item);
+  const fraction = fractionEarned(item, earned);
+  const percent = percentEarned(item, earned);
   const figure = (
     <Text maxFontSizeMultiplier={LARGE_TEXT_SCALE} style={type.figure}>
       {format.percent(percent)}
@@ -45,24 +40,8 @@ export default function Hero({ fraction, percent }: HeroProps): ReactNode {
       aria-valuenow={percent}
       style={styles.hero}
     >
-      {heroStyle === 'jar' && (
-        <View style={[styles.jar, { backgroundColor: track(accent) }]}>
-          <View style={{ backgroundColor: accent, height: fraction * SIZE }} />
-        </View>
-      )}
-      {heroStyle === 'blocks' && (
-        <View style={styles.grid}>
-          {BLOCKS.map(block => (
-            <View
-              key={block}
-              style={[
-                styles.block,
-                { backgroundColor: block < percent ? accent : track(accent) },
-              ]}
-            />
-          ))}
-        </View>
-      )}
+      {heroStyle === 'jar' && <Jar fraction={fraction} size={SIZE} />}
+      {heroStyle === 'blocks' && <Blocks percent={percent} size={SIZE} />}
       {heroStyle === 'ring' ? (
         <Ring fraction={fraction} size={SIZE}>
           {figure}

@@ -1,29 +1,42 @@
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import type { ReactNode } from 'react';
 import { appStore } from '../../context/appStore';
 import { useWords } from '../../context/useWords';
-import { dayOf } from '../../data/wallClock';
 import { layout, type } from '../../styles/shared';
+import useHasLargeText from '../useHasLargeText';
 import ItemRow from './ItemRow';
 import type { Item } from '../../models/item';
 
 type HistoryRowProps = { item: Item };
 
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end', gap: 2 },
+});
+
 export default function HistoryRow({ item }: HistoryRowProps): ReactNode {
   const { t, format } = useWords();
-  const { now, zone } = appStore.getState().moment;
-  const date = format.date(dayOf(item.closedAt ?? now, zone), dayOf(now, zone));
+  const isStacked = useHasLargeText();
+  const { moment } = appStore.getState();
+  const figures = (
+    <View style={isStacked ? layout.spread : styles.figures}>
+      <Text style={type.value}>{format.hours(item.neededSeconds)}</Text>
+      <Text style={type.note}>
+        {format.dateOf(item.closedAt ?? moment.now, moment)}
+      </Text>
+    </View>
+  );
   return (
     <View accessible style={layout.card}>
       <ItemRow
         item={item}
-        note={`${format.money(item.price, item.currency)} · ${date}`}
+        note={format.money(item.price, item.currency)}
         badge={t(
           item.state === 'bought' ? 'history.bought' : 'history.skipped',
         )}
       >
-        <Text style={type.value}>{format.hours(item.neededSeconds)}</Text>
+        {!isStacked && figures}
       </ItemRow>
+      {isStacked && figures}
     </View>
   );
 }

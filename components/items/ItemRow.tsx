@@ -1,11 +1,9 @@
 import { Image } from 'expo-image';
 import { StyleSheet, Text, View } from 'react-native';
 import type { ReactNode } from 'react';
-import { useAccent } from '../../context/appStore';
 import { layout, type } from '../../styles/shared';
-import { track } from '../../styles/theme';
 import Badge from '../Badge';
-import Icon from '../Icon';
+import IconDisc from '../IconDisc';
 import type { Item } from '../../models/item';
 
 type ItemRowProps = {
@@ -16,14 +14,8 @@ type ItemRowProps = {
 };
 
 const styles = StyleSheet.create({
-  thumbnail: {
-    ...layout.middle,
-    borderRadius: 20,
-    height: 40,
-    overflow: 'hidden',
-    width: 40,
-  },
   text: { ...layout.grow, gap: 2 },
+  notes: { ...layout.wrap, alignItems: 'center', columnGap: 8, rowGap: 2 },
 });
 
 export default function ItemRow({
@@ -32,11 +24,9 @@ export default function ItemRow({
   badge,
   children,
 }: ItemRowProps): ReactNode {
-  const accent = useAccent();
   return (
     <View style={layout.row}>
-      <View style={[styles.thumbnail, { backgroundColor: track(accent) }]}>
-        <Icon name="tag" color={accent} />
+      <IconDisc icon="tag" size={40}>
         {item.imageUrl && (
           <Image
             accessibilityLabel=""
@@ -46,13 +36,15 @@ export default function ItemRow({
             style={StyleSheet.absoluteFill}
           />
         )}
-      </View>
+      </IconDisc>
       <View style={styles.text}>
         <Text numberOfLines={2} style={type.name}>
           {item.name}
         </Text>
-        <Text style={type.note}>{note}</Text>
-        {badge ? <Badge text={badge} /> : null}
+        <View style={styles.notes}>
+          <Text style={[type.note, layout.shrink]}>{note}</Text>
+          {badge ? <Badge text={badge} /> : null}
+        </View>
       </View>
       {children}
     </View>

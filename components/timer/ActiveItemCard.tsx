@@ -7,8 +7,9 @@ import { fractionEarned, secondsLeft } from '../../data/progress';
 import { type } from '../../styles/shared';
 import { COLORS, track } from '../../styles/theme';
 import LeadCard from '../LeadCard';
+import StatusLine from './StatusLine';
 import TimerButtons from './TimerButtons';
-import { useSecondsEarned, useStatusLine } from './useTimer';
+import useSecondsEarned from './useSecondsEarned';
 import type { Item } from '../../models/item';
 
 type ActiveItemCardProps = { item: Item };
@@ -21,36 +22,60 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   fill: { backgroundColor: COLORS.onAccent, height: 8 },
+  buttons: { marginTop: 4 },
 });
+
+function Countdown({ item }: ActiveItemCardProps): ReactNode {
+  const { t, format } = useWords();
+  const left = secondsLeft(item, useSecondsEarned(item));
+  return (
+    <>
+      <Text style={type.ticking}>{format.stopwatch(left)}</Text>{' '}
+      <Text style={type.onAccent}>{t('wishList.leftToEarn')}</Text>
+    </>
+  );
+}
+
+function ProgressBar({ item }: ActiveItemCardProps): ReactNode {
+  const fraction = fractionEarned(item, useSecondsEarned(item));
+  return (
+    <View style={styles.bar}>
+      <View style={[styles.fill, { width: `${fraction * 100}%` }]} />
+    </View>
+  );
+}
 
 export default function ActiveItemCard({
   item,
 }: ActiveItemCardProps): ReactNode {
   const { t, format } = useWords();
-  const earned = useSecondsEarned(item);
-  const status = useStatusLine(item);
   const isRunnable = useApp(({ ledger }) => canRun(item, ledger.profile));
-  const idleFigure = item.state === 'earned' ? t('wishList.earned') : undefined;
+  const buttons = (
+    <View style={styles.buttons}>
+      <TimerButtons item={item} look="light" />
+    </View>
+  );
+  if (isRunnable)
+    return (
+      <LeadCard label={item.name} figure={<Countdown item={item} />}>
+        <ProgressBar item={item} />
+        <StatusLine item={item} style={type.onAccent} />
+        {buttons}
+      </LeadCard>
+    );
+  const isEarned = item.state === 'earned';
+  const hours = format.hours(item.neededSeconds);
   return (
     <LeadCard
       label={item.name}
       figure={
-        isRunnable ? format.stopwatch(secondsLeft(item, earned)) : idleFigure
+        isEarned
+          ? t('wishList.earned')
+          : format.money(item.price, item.currency)
       }
-      note={isRunnable ? t('wishList.leftToEarn') : undefined}
+      note={isEarned ? t('item.decide', { hours }) : undefined}
     >
-      {isRunnable && (
-        <View style={styles.bar}>
-          <View
-            style={[
-              styles.fill,
-              { width: `${fractionEarned(item, earned) * 100}%` },
-            ]}
-          />
-        </View>
-      )}
-      <Text style={type.onAccent}>{status}</Text>
-      <TimerButtons item={item} look="light" />
+      {buttons}
     </LeadCard>
   );
 }

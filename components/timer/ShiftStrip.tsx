@@ -14,6 +14,8 @@ import Button from '../Button';
 import type { Span } from '../../models/time';
 
 const styles = StyleSheet.create({
+  card: { ...layout.card, gap: 8 },
+  cardWithButton: { paddingBottom: 4 },
   bar: { borderRadius: 4, height: 8, marginVertical: 4 },
   part: { height: 8, position: 'absolute' },
   now: {
@@ -32,6 +34,7 @@ export default function ShiftStrip(): ReactNode {
   const ledger = useApp(state => state.ledger);
   const moment = useMinuteMoment();
   const { shift, isCurrent, breaks, tracked } = shiftOverview(ledger, moment);
+  const isAuto = ledger.running?.source === 'auto';
   const length = shift.end - shift.start;
   const share = (seconds: number): DimensionValue =>
     `${(seconds / length) * 100}%`;
@@ -50,7 +53,7 @@ export default function ShiftStrip(): ReactNode {
       />
     ));
   return (
-    <View style={layout.card}>
+    <View style={[styles.card, isAuto && styles.cardWithButton]}>
       <View style={layout.spread}>
         <Text style={type.value}>
           {t(isCurrent ? 'shift.current' : 'shift.next')}
@@ -69,14 +72,12 @@ export default function ShiftStrip(): ReactNode {
         )}
       </View>
       <View style={layout.spread}>
-        {isCurrent && (
-          <Text style={[type.note, { color: accent }]}>
-            {t('shift.tracked', { hours: format.hours(totalSeconds(tracked)) })}
-          </Text>
-        )}
-        <Text style={type.note}>
-          {t('shift.paid', {
-            hours: format.hours(length - totalSeconds(breaks)),
+        <Text
+          style={[type.note, layout.shrink, isCurrent && { color: accent }]}
+        >
+          {t(isCurrent ? 'shift.tracked' : 'shift.paid', {
+            tracked: format.hours(totalSeconds(tracked)),
+            paid: format.hours(length - totalSeconds(breaks)),
           })}
         </Text>
         {breaks.length > 0 && (
@@ -85,7 +86,7 @@ export default function ShiftStrip(): ReactNode {
           </Text>
         )}
       </View>
-      {ledger.running?.source === 'auto' && (
+      {isAuto && (
         <Button
           look="plain"
           label={cta('notWorking')}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import type { ReactNode } from 'react';
 import { feelTap } from '../../clients/haptics';
 import { useApp } from '../../context/appStore';
@@ -8,8 +7,8 @@ import { actAndTell } from '../../context/toasts';
 import { useWords } from '../../context/useWords';
 import { isInOwnCurrency } from '../../data/ledger';
 import { resumableShift, startTimer, stopTimer } from '../../data/timerActions';
-import { layout } from '../../styles/shared';
 import Button from '../Button';
+import Pair from '../Pair';
 import type { Item } from '../../models/item';
 
 type TimerButtonsProps = { item: Item; look?: 'filled' | 'light' };
@@ -34,22 +33,18 @@ export default function TimerButtons({
     );
   if (item.state === 'earned')
     return (
-      <View style={layout.pair}>
-        <View style={layout.fitted}>
-          <Button
-            look={look}
-            label={cta('worthIt')}
-            onPress={() => buyItem(item)}
-          />
-        </View>
-        <View style={layout.fitted}>
-          <Button
-            look={look}
-            label={cta('skipIt')}
-            onPress={() => skipItem(item)}
-          />
-        </View>
-      </View>
+      <Pair fitsText>
+        <Button
+          look={look}
+          label={cta('worthIt')}
+          onPress={() => buyItem(item)}
+        />
+        <Button
+          look={look}
+          label={cta('skipIt')}
+          onPress={() => skipItem(item)}
+        />
+      </Pair>
     );
   const isRunning = item.state === 'earning';
   const startLabel = cta(resumes ? 'resume' : 'start');

@@ -1,19 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import { openBrowserAsync } from 'expo-web-browser';
 import { useEffect, useMemo } from 'react';
 import { Text, View } from 'react-native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import Button from '../../components/Button';
+import CardList from '../../components/CardList';
 import IconButton from '../../components/IconButton';
 import Page from '../../components/Page';
-import RowGap from '../../components/RowGap';
 import ProgressCard from '../../components/items/ProgressCard';
 import RunningSessionRow from '../../components/items/RunningSessionRow';
 import SessionRow from '../../components/items/SessionRow';
-import LongSessionPrompt from '../../components/timer/LongSessionPrompt';
-import Prompts from '../../components/timer/Prompts';
-import ShiftStrip from '../../components/timer/ShiftStrip';
+import LongSessionPrompt from '../../components/prompts/LongSessionPrompt';
+import ShiftCards from '../../components/timer/ShiftCards';
 import TimerButtons from '../../components/timer/TimerButtons';
 import { useApp } from '../../context/appStore';
 import { removeItem, skipItem } from '../../context/itemCommands';
@@ -25,7 +23,7 @@ import { layout, type } from '../../styles/shared';
 import type { Routes } from '../../models/routes';
 import type { Session } from '../../models/session';
 
-function renderSession({ item }: { item: Session }): ReactElement {
+function renderRow({ item }: { item: Session }): ReactElement {
   return <SessionRow session={item} />;
 }
 
@@ -51,8 +49,7 @@ export default function ItemDetail({
   const { url } = item;
   return (
     <Page
-      isList
-      title=""
+      hasOwnScroll
       onBack={() => navigation.goBack()}
       footer={<TimerButtons item={item} />}
       actions={
@@ -77,60 +74,44 @@ export default function ItemDetail({
         </>
       }
     >
-      <FlashList
-        data={sessions}
-        renderItem={renderSession}
-        keyExtractor={session => session.id}
-        ItemSeparatorComponent={RowGap}
-        contentContainerStyle={layout.content}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          <View style={layout.listHeader}>
-            <ProgressCard item={item} />
-            {item.active ? (
-              <>
-                <Prompts />
-                <ShiftStrip />
-              </>
-            ) : (
-              <>
-                <LongSessionPrompt />
-                <Button
-                  look="light"
-                  label={cta('setActive')}
-                  onPress={() => actAndTell(activateItem(id))}
-                />
-              </>
-            )}
-            {item.state !== 'earned' && (
-              <Button
-                look="light"
-                label={cta('skipIt')}
-                onPress={() => skipItem(item)}
-              />
-            )}
-            <View style={layout.spread}>
-              <Text role="heading" style={type.title}>
-                {t('sessions.title')}
-              </Text>
-              <Button
-                look="plain"
-                label={cta('addSession')}
-                onPress={() =>
-                  navigation.navigate('SessionEditor', { itemId: id })
-                }
-              />
-            </View>
-            {running ? (
-              <RunningSessionRow running={running} />
-            ) : (
-              sessions.length === 0 && (
-                <Text style={type.note}>{t('sessions.none')}</Text>
-              )
-            )}
+      <CardList rows={sessions} renderRow={renderRow}>
+        <ProgressCard item={item} />
+        <LongSessionPrompt />
+        {item.active ? (
+          <ShiftCards />
+        ) : (
+          <Button
+            look="light"
+            label={cta('setActive')}
+            onPress={() => actAndTell(activateItem(id))}
+          />
+        )}
+        {item.state !== 'earned' && (
+          <Button
+            look="light"
+            label={cta('skipIt')}
+            onPress={() => skipItem(item)}
+          />
+        )}
+        <View style={layout.spread}>
+          <Text role="heading" style={type.title}>
+            {t('sessions.title')}
+          </Text>
+          <View style={layout.shrink}>
+            <Button
+              look="plain"
+              label={cta('addSession')}
+              onPress={() =>
+                navigation.navigate('SessionEditor', { itemId: id })
+              }
+            />
           </View>
-        }
-      />
+        </View>
+        {running && <RunningSessionRow running={running} />}
+        {!running && sessions.length === 0 && (
+          <Text style={type.note}>{t('sessions.none')}</Text>
+        )}
+      </CardList>
     </Page>
   );
 }

@@ -1,89 +1,53 @@
-import { getStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
-import { ActivityIndicator, Text, View } from 'react-native';
+import { Text } from 'react-native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import IconButton from '../../components/IconButton';
-import LeadCard from '../../components/LeadCard';
+import Pair from '../../components/Pair';
 import EditorPage from '../../components/forms/EditorPage';
+import Field from '../../components/forms/Field';
+import LinkField from '../../components/forms/LinkField';
 import SelectField from '../../components/forms/SelectField';
 import TextField from '../../components/forms/TextField';
-import { useApp, useMinuteMoment } from '../../context/appStore';
-import { actAndTell, showFailure, showToast } from '../../context/toasts';
+import CostPreview from '../../components/items/CostPreview';
+import { useApp } from '../../context/appStore';
+import { actAndTell } from '../../context/toasts';
 import { useWords } from '../../context/useWords';
-import { forecastSeconds } from '../../data/forecast';
 import { readDraftPrice, readItemDraft } from '../../data/forms/itemForm';
 import { addItem, editItem } from '../../data/itemActions';
 import { isInOwnCurrency, undecidedItem } from '../../data/ledger';
-import { secondsEarned } from '../../data/progress';
-import { secondsNeeded } from '../../data/rate';
-import {
-  describeForecast,
-  describeProblem,
-  describeShifts,
-} from '../../locales/describe';
+import { describeProblem } from '../../locales/describe';
 import { CURRENCY_CODES } from '../../models/currency';
 import { problemOf } from '../../models/outcome';
-import { layout, type } from '../../styles/shared';
-import { COLORS } from '../../styles/theme';
+import { type } from '../../styles/shared';
 import useItemDraft from './useItemDraft';
 import type { Routes } from '../../models/routes';
-
-// Typing adds a character at a time, and must not contact half-typed hosts.
-const LEAST_PASTED_LENGTH = 8;
 
 export default function ItemEditor({
   route,
 }: NativeStackScreenProps<Routes, 'ItemEditor'>): ReactNode {
   const words = useWords();
-  const { t, cta, format, device } = words;
-  const ledger = useApp(state => state.ledger);
-  const moment = useMinuteMoment();
-  const { profile } = ledger;
+  const { t, format, device } = words;
+  const profile = useApp(state => state.ledger.profile);
+  const stored = useApp(({ ledger }) =>
+    undecidedItem(ledger, route.params?.id ?? ''),
+  );
   const { currency } = profile;
-  const stored = undecidedItem(ledger, route.params?.id ?? '');
   const context = { currency, mark: device.decimalMark, stored };
   const { draft, lookup, change, lookUp } = useItemDraft(context);
-  const [hasTried, setHasTried] = useState(false);
   const reading = readItemDraft(draft, context);
-  const problems = hasTried ? problemOf(reading) : undefined;
+  const problems = problemOf(reading);
   const price = readDraftPrice(draft, context);
-  const seconds =
-    price.ok && price.value.currency === currency
-      ? secondsNeeded(price.value.price, profile)
-      : null;
-  const left = Math.max(
-    0,
-    (seconds ?? 0) - (stored ? secondsEarned(ledger, stored, moment) : 0),
-  );
-  const outlook =
-    left > 0
-      ? describeForecast(words, forecastSeconds(ledger, left, moment), moment)
-      : t('wishList.earned');
+  const hasHours = price.ok && price.value.currency === currency;
   const storedForeign =
     stored && !isInOwnCurrency(stored, profile) ? stored : undefined;
   const foreign = lookup.kind === 'foreign' ? lookup.product : storedForeign;
+  const priceError = describeProblem(words, problems?.price);
+  const isOtherCurrency = problems?.price?.cause === 'priceElsewhere';
 
-  const changeLink = (link: string, isPasted: boolean): void => {
-    change({ link });
-    if (isPasted) lookUp(link);
-  };
-  const paste = (): void => {
-    getStringAsync().then(
-      text =>
-        text ? changeLink(text, true) : showToast(t('item.nothingToPaste')),
-      showFailure,
+  const save = (): boolean =>
+    reading.ok &&
+    actAndTell(
+      stored ? editItem(stored.id, reading.value) : addItem(reading.value),
     );
-  };
-  const save = (): boolean => {
-    setHasTried(true);
-    return (
-      reading.ok &&
-      actAndTell(
-        stored ? editItem(stored.id, reading.value) : addItem(reading.value),
-      )
-    );
-  };
 
   return (
     <EditorPage
@@ -91,64 +55,45 @@ export default function ItemEditor({
       draft={draft}
       onSave={save}
     >
-      <LeadCard
-        label={t('item.cost')}
-        figure={seconds === null ? undefined : format.hours(seconds)}
-        note={
-          seconds === null
-            ? t('item.costHint')
-            : `${describeShifts(words, seconds, profile)} · ${outlook}`
-        }
+      <CostPreview
+        price={hasHours ? price.value.price : null}
+        edited={stored}
       />
-      <TextField
-        label={t('item.link')}
-        inputMode="url"
+      <LinkField
         value={draft.link}
-        error={
-          describeProblem(words, problems?.link) ??
-          (lookup.kind === 'failed' ? t('item.lookupFailed') : undefined)
-        }
-        onChange={link =>
-          changeLink(
-            link,
-            Math.abs(link.length - draft.link.length) >= LEAST_PASTED_LENGTH,
-          )
-        }
-        onBlur={() => lookUp(draft.link)}
-        accessory={
-          lookup.kind === 'waiting' ? (
-            <ActivityIndicator
-              aria-label={t('item.lookingUp')}
-              color={COLORS.muted}
-            />
-          ) : (
-            <IconButton icon="clipboard" label={cta('paste')} onPress={paste} />
-          )
-        }
+        error={describeProblem(words, problems?.link)}
+        isLookingUp={lookup.kind === 'waiting'}
+        onChange={link => change({ link })}
+        onComplete={lookUp}
       />
+      {lookup.kind === 'failed' && (
+        <Text role="alert" style={type.error}>
+          {t('item.lookupFailed')}
+        </Text>
+      )}
       <TextField
         label={t('item.name')}
         value={draft.name}
         error={describeProblem(words, problems?.name)}
         onChange={name => change({ name })}
       />
-      <View style={layout.pair}>
-        <TextField
-          isHalf
-          label={t('item.price')}
-          inputMode="decimal"
-          value={draft.price}
-          error={describeProblem(words, problems?.price)}
-          onChange={text => change({ price: text })}
-        />
-        <SelectField
-          isHalf
-          label={t('item.currency')}
-          options={CURRENCY_CODES}
-          value={draft.currency}
-          onChange={code => change({ currency: code })}
-        />
-      </View>
+      <Field error={isOtherCurrency ? priceError : undefined}>
+        <Pair>
+          <TextField
+            label={t('item.price')}
+            inputMode="decimal"
+            value={draft.price}
+            error={isOtherCurrency ? undefined : priceError}
+            onChange={text => change({ price: text })}
+          />
+          <SelectField
+            label={t('item.currency')}
+            options={CURRENCY_CODES}
+            value={draft.currency}
+            onChange={code => change({ currency: code })}
+          />
+        </Pair>
+      </Field>
       {foreign && (
         <Text style={type.body}>
           {t('item.foreignPrice', {

@@ -1,123 +1,101 @@
 import { useState } from 'react';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import LeadCard from '../../components/LeadCard';
+import Pair from '../../components/Pair';
 import EditorPage from '../../components/forms/EditorPage';
+import Field from '../../components/forms/Field';
 import WhenField from '../../components/forms/WhenField';
-import { appStore } from '../../context/appStore';
+import { appStore, useMinuteMoment } from '../../context/appStore';
 import { actAndTell } from '../../context/toasts';
 import { useWords } from '../../context/useWords';
-import {
-  addSession,
-  deleteSession,
-  editSession,
-  moveRunningStart,
-} from '../../data/corrections';
-import {
-  instantDraftOf,
-  likelyMissedSession,
-  readInstantDraft,
-} from '../../data/forms/sessionForm';
-import { answerLongSession } from '../../data/longSession';
+import { deleteSession } from '../../data/corrections';
+import { readSessionDraft, sessionDraftOf } from '../../data/forms/sessionForm';
+import { sessionTarget } from '../../data/forms/sessionTarget';
 import { describeSpan } from '../../locales/describe';
-import { layout, type } from '../../styles/shared';
-import type { Action } from '../../data/ledger';
+import { problemOf } from '../../models/outcome';
+import { type } from '../../styles/shared';
+import type { Edge, InstantDraft } from '../../data/forms/sessionForm';
 import type { Routes } from '../../models/routes';
-import type { Span } from '../../models/time';
+
+const TITLES = {
+  new: 'sessions.addTitle',
+  closed: 'sessions.editTitle',
+  running: 'sessions.editTitle',
+  questioned: 'sessions.endTitle',
+} as const;
 
 export default function SessionEditor({
-  route,
+  route: { params },
 }: NativeStackScreenProps<Routes, 'SessionEditor'>): ReactNode {
   const words = useWords();
-  const { t } = words;
-  const { itemId, sessionId } = route.params;
+  const { t, format } = words;
+  const moment = useMinuteMoment();
   // Fixed on opening, so that the form does not shift while a session runs.
-  const [{ ledger, moment }] = useState(appStore.getState());
-  const { running, questioned, sessions } = ledger;
-  const session = [...sessions, questioned, running].find(
-    one => one && one.id === sessionId,
-  );
-  const isRunning = session?.endedAt === null;
-  const isQuestioned = Boolean(session) && session === questioned;
-  const stored = session
-    ? { start: session.startedAt, end: session.endedAt ?? moment.now }
-    : likelyMissedSession(ledger, moment);
-  const [draft, setDraft] = useState({
-    start: instantDraftOf(stored.start, moment.zone),
-    end: instantDraftOf(stored.end, moment.zone),
-  });
-  const [error, setError] = useState<string>();
+  const [ledger] = useState(appStore.getState().ledger);
+  const [target] = useState(() => sessionTarget(ledger, params, moment));
+  const [draft, setDraft] = useState(sessionDraftOf(target.span, moment.zone));
+  const reading = readSessionDraft(draft, target, ledger, moment);
+  const problem = problemOf(reading);
+  const { kind } = target;
+  const { sessionId } = params;
 
-  const actionFor = (span: Span): Action => {
-    if (!session) return addSession(itemId, span);
-    if (isQuestioned) return answerLongSession(span.end);
-    return isRunning
-      ? moveRunningStart(span.start)
-      : editSession(session.id, span);
+  const errorAt = (edge: Edge): string | undefined => {
+    if (problem?.edge !== edge) return undefined;
+    const { cause } = problem;
+    return t(cause === 'noDate' ? 'problems.noDate' : `refusals.${cause}`);
   };
-  const save = (): boolean => {
-    const start = readInstantDraft(draft.start, stored.start, moment.zone);
-    const end = readInstantDraft(draft.end, stored.end, moment.zone);
-    if (!start.ok || !end.ok) {
-      setError(t('problems.noDate'));
-      return false;
-    }
-    const refusal = appStore
-      .getState()
-      .act(actionFor({ start: start.value, end: end.value }));
-    if (refusal) setError(t(`refusals.${refusal}`));
-    return refusal === null;
-  };
-  const renderEdge = (edge: 'start' | 'end'): ReactNode => (
-    <View style={layout.pair}>
-      <WhenField
-        mode="date"
-        label={t(`sessions.${edge}Date`)}
-        value={draft[edge].date}
-        onChange={date =>
-          setDraft({ ...draft, [edge]: { ...draft[edge], date } })
-        }
-      />
-      <WhenField
-        mode="time"
-        label={t(`sessions.${edge}Time`)}
-        value={draft[edge].time}
-        onChange={time =>
-          setDraft({ ...draft, [edge]: { ...draft[edge], time } })
-        }
-      />
-    </View>
+  const change = (edge: Edge, part: Partial<InstantDraft>): void =>
+    setDraft({ ...draft, [edge]: { ...draft[edge], ...part } });
+  const renderEdge = (edge: Edge): ReactNode => (
+    <Field error={errorAt(edge)}>
+      <Pair>
+        <WhenField
+          mode="date"
+          label={t(`sessions.${edge}Date`)}
+          value={draft[edge].date}
+          onChange={date => change(edge, { date })}
+        />
+        <WhenField
+          mode="time"
+          label={t(`sessions.${edge}Time`)}
+          value={draft[edge].time}
+          onChange={time => change(edge, { time })}
+        />
+      </Pair>
+    </Field>
   );
-  const editTitle = t(
-    isQuestioned ? 'sessions.endTitle' : 'sessions.editTitle',
-  );
+
   return (
     <EditorPage
-      title={session ? editTitle : t('sessions.addTitle')}
+      title={t(TITLES[kind])}
       draft={draft}
-      onSave={save}
+      onSave={() => reading.ok && actAndTell(target.save(reading.value.span))}
       onDelete={
-        session && !isQuestioned
+        sessionId && kind !== 'questioned'
           ? () =>
-              actAndTell(deleteSession(session.id), t('toasts.sessionDeleted'))
+              actAndTell(deleteSession(sessionId), t('toasts.sessionDeleted'))
           : undefined
       }
     >
-      {isQuestioned ? (
-        <Text style={type.body}>{describeSpan(words, stored, moment)}</Text>
-      ) : (
-        renderEdge('start')
-      )}
-      {isRunning ? (
+      <LeadCard
+        label={t('schedule.paidHours')}
+        figure={
+          reading.ok ? format.hours(reading.value.paidSeconds) : undefined
+        }
+        note={
+          reading.ok
+            ? describeSpan(words, reading.value.span, moment)
+            : t('sessions.paidHint')
+        }
+      />
+      {kind !== 'questioned' && renderEdge('start')}
+      {kind === 'running' ? (
         <Text style={type.note}>{t('sessions.stillRunning')}</Text>
       ) : (
         renderEdge('end')
       )}
-      {error ? (
-        <Text role="alert" style={type.error}>
-          {error}
-        </Text>
-      ) : null}
     </EditorPage>
   );
 }

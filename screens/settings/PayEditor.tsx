@@ -14,20 +14,13 @@ export default function PayEditor(): ReactNode {
   const { t, device } = useWords();
   const profile = useApp(state => state.ledger.profile);
   const [draft, setDraft] = useState(payDraftOf(profile, device.decimalMark));
-  const [hasTried, setHasTried] = useState(false);
   const save = (): boolean => {
     const reading = readPayDraft(draft, device.decimalMark);
-    setHasTried(true);
     return reading.ok && actAndTell(savePay(reading.value));
   };
   return (
     <EditorPage title={t('pay.title')} draft={draft} onSave={save}>
-      <PayFields
-        draft={draft}
-        schedule={profile}
-        showsProblems={hasTried}
-        onChange={setDraft}
-      />
+      <PayFields draft={draft} schedule={profile} onChange={setDraft} />
       {draft.currency !== profile.currency && (
         <Text style={type.body}>
           {t('pay.currencyChange', { currency: draft.currency })}

@@ -10,7 +10,6 @@ import { selectPremium } from '../../context/createAppStore';
 import { restorePurchase } from '../../context/purchases';
 import { showToast } from '../../context/toasts';
 import { useWords } from '../../context/useWords';
-import { dayOf } from '../../data/wallClock';
 
 export default function PremiumSection(): ReactNode {
   const { t, cta, format } = useWords();
@@ -19,14 +18,11 @@ export default function PremiumSection(): ReactNode {
   const entitlement = useApp(state => state.entitlement);
   const condition = useStoreCondition();
   const describe = (): string => {
-    const { now, zone } = appStore.getState().moment;
+    const { moment } = appStore.getState();
     if (!premium) return t(entitlement ? 'premium.lapsed' : 'premium.free');
     return entitlement?.expiresAt
       ? t('premium.until', {
-          date: format.date(
-            dayOf(entitlement.expiresAt, zone),
-            dayOf(now, zone),
-          ),
+          date: format.dateOf(entitlement.expiresAt, moment),
         })
       : t('premium.forever');
   };

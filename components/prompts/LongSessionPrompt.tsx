@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { appStore, useApp } from '../../context/appStore';
 import { actAndTell } from '../../context/toasts';
 import { useWords } from '../../context/useWords';
+import { findItem } from '../../data/ledger';
 import {
   answerLongSession,
   keepAllAndGoOn,
@@ -22,9 +23,6 @@ export default function LongSessionPrompt(): ReactNode {
   const { questioned: session } = ledger;
   if (!session) return null;
   const { moment } = appStore.getState();
-  const item = [...ledger.items, ...ledger.history].find(
-    ({ id }) => id === session.itemId,
-  );
   const shiftEnd = passedShiftEnd(ledger.profile, spanOf(session), moment.zone);
   const answer = (action: Action) => () =>
     actAndTell(action, t('toasts.answered'));
@@ -32,7 +30,7 @@ export default function LongSessionPrompt(): ReactNode {
     <MessageCard
       title={t('prompts.longTitle')}
       body={t('prompts.longBody', {
-        name: item?.name ?? '',
+        name: findItem(ledger, session.itemId)?.name ?? '',
         start: format.dayAndTime(session.startedAt, moment),
         end: format.dayAndTime(session.endedAt, moment),
         hours: format.hours(paidSecondsOf(session)),

@@ -1,0 +1,20 @@
+import './testing/screenMocks';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import App from './App';
+import RootStack from './screens/RootStack';
+
+jest.mock('./context/useStartUp', () => () => ({ stage: 'ready' }));
+jest.mock('./screens/RootStack', () => jest.fn());
+
+test('a crash is explained, and the app can be tried again', () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  RootStack.mockImplementation(() => {
+    throw new Error('Crash');
+  });
+  render(<App />);
+  expect(screen.getByText('Something went wrong')).toBeTruthy();
+
+  RootStack.mockReturnValue(null);
+  fireEvent.press(screen.getByText('Try again'));
+  expect(screen.queryByText('Something went wrong')).toBeNull();
+});

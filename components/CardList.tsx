@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import type { ListRenderItem } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { layout } from '../styles/shared';
+import { GUTTER } from '../styles/theme';
+
+type CardListProps<Row> = {
+  rows: Row[];
+  renderRow: ListRenderItem<Row>;
+  /** The cards that scroll along above the rows. */
+  children: ReactNode;
+};
+
+const styles = StyleSheet.create({
+  header: { ...layout.stack, paddingBottom: GUTTER },
+  gap: { height: 8 },
+});
+
+// Keeping rows in place would scroll a new prompt above them out of sight.
+const STAY_AT_OFFSET = { disabled: true };
+
+function RowGap(): ReactNode {
+  return <View style={styles.gap} />;
+}
+
+function keyOf({ id }: { id: string }): string {
+  return id;
+}
+
+export default function CardList<Row extends { id: string }>({
+  rows,
+  renderRow,
+  children,
+}: CardListProps<Row>): ReactNode {
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      ItemSeparatorComponent={RowGap}
+      contentContainerStyle={layout.content}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
+    />
+  );
+}

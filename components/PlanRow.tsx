@@ -1,0 +1,59 @@
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useAccent } from '../context/appStore';
+import { useWords } from '../context/useWords';
+import { TRIAL_DAYS } from '../models/billing';
+import { layout, type } from '../styles/shared';
+import { COLORS } from '../styles/theme';
+import Badge from './Badge';
+import Icon from './Icon';
+import type { StoreProduct } from '../models/billing';
+
+type PlanRowProps = {
+  product: StoreProduct;
+  isChosen: boolean;
+  disabled: boolean;
+  onPress: () => void;
+};
+
+const styles = StyleSheet.create({
+  row: { ...layout.card, ...layout.row, borderWidth: 2 },
+  text: { ...layout.grow, gap: 4 },
+});
+
+export default function PlanRow({
+  product: { id, price, trialEligible },
+  isChosen,
+  disabled,
+  onPress,
+}: PlanRowProps): ReactNode {
+  const { t } = useWords();
+  const accent = useAccent();
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isChosen}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.row,
+        { borderColor: isChosen ? accent : COLORS.card },
+        pressed && layout.pressed,
+      ]}
+    >
+      <Icon
+        name={isChosen ? 'check-circle' : 'circle'}
+        color={isChosen ? accent : COLORS.muted}
+      />
+      <View style={styles.text}>
+        <View style={layout.spread}>
+          <Text style={type.value}>{t(`premium.plans.${id}`)}</Text>
+          {trialEligible && (
+            <Badge text={t('premium.trial', { days: TRIAL_DAYS })} />
+          )}
+        </View>
+        <Text style={type.note}>{t(`premium.terms.${id}`, { price })}</Text>
+      </View>
+    </Pressable>
+  );
+}

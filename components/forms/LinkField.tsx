@@ -1,0 +1,64 @@
+import { getStringAsync } from 'expo-clipboard';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { useAccent } from '../../context/appStore';
+import { showFailure, showToast } from '../../context/toasts';
+import { useWords } from '../../context/useWords';
+import { isPasted } from '../../data/link';
+import { TOUCH_TARGET } from '../../styles/theme';
+import IconButton from '../IconButton';
+import TextField from './TextField';
+
+type LinkFieldProps = {
+  value: string;
+  error?: string;
+  isLookingUp: boolean;
+  onChange: (text: string) => void;
+  /** The text is complete: it was pasted, or the user has left the field. */
+  onComplete: (text: string) => void;
+};
+
+// As wide as the button that it replaces, so that the field stands still.
+const styles = StyleSheet.create({ spinner: { width: TOUCH_TARGET } });
+
+export default function LinkField({
+  value,
+  error,
+  isLookingUp,
+  onChange,
+  onComplete,
+}: LinkFieldProps): ReactNode {
+  const { t, cta } = useWords();
+  const accent = useAccent();
+  const takePasted = (text: string): void => {
+    onChange(text);
+    onComplete(text);
+  };
+  const paste = (): void => {
+    getStringAsync().then(
+      text => (text ? takePasted(text) : showToast(t('item.nothingToPaste'))),
+      showFailure,
+    );
+  };
+  return (
+    <TextField
+      label={t('item.link')}
+      inputMode="url"
+      value={value}
+      error={error}
+      onChange={text => (isPasted(value, text) ? takePasted : onChange)(text)}
+      onLeave={() => onComplete(value)}
+      accessory={
+        isLookingUp ? (
+          <ActivityIndicator
+            aria-label={t('item.lookingUp')}
+            color={accent}
+            style={styles.spinner}
+          />
+        ) : (
+          <IconButton icon="clipboard" label={cta('paste')} onPress={paste} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { Pressable, Text } from 'react-native';
+import type { ReactNode } from 'react';
+import { layout, type } from '../../styles/shared';
+import { COLORS } from '../../styles/theme';
+import Icon from '../Icon';
+
+type PickerButtonProps = { label: string; text: string; onPress: () => void };
+
+/** Looks like an input, and opens one of the platform's pickers. */
+export default function PickerButton({
+  label,
+  text,
+  onPress,
+}: PickerButtonProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityValue={{ text }}
+      onPress={onPress}
+      style={({ pressed }) => [
+        layout.input,
+        layout.row,
+        pressed && layout.pressed,
+      ]}
+    >
+      <Text style={[type.name, layout.grow]}>{text}</Text>
+      <Icon name="chevron-down" color={COLORS.muted} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useAccent } from '../../context/appStore';
+import { track } from '../../styles/theme';
+
+type JarProps = { fraction: number; size: number };
+
+const styles = StyleSheet.create({
+  jar: { gap: 4, width: 124 },
+  lid: { borderRadius: 6, height: 16, marginHorizontal: 16 },
+  glass: {
+    borderRadius: 24,
+    flex: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+  },
+});
+
+export default function Jar({ fraction, size }: JarProps): ReactNode {
+  const accent = useAccent();
+  return (
+    <View style={[styles.jar, { height: size }]}>
+      <View style={[styles.lid, { backgroundColor: accent }]} />
+      <View style={[styles.glass, { backgroundColor: track(accent) }]}>
+        <View
+          style={{ backgroundColor: accent, height: `${fraction * 100}%` }}
+        />
+      </View>
+    </View>
+  );
+}

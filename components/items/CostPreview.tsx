@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useApp, useMinuteMoment } from '../../context/appStore';
+import { useWords } from '../../context/useWords';
+import { forecastCost } from '../../data/forecast';
+import { secondsNeeded } from '../../data/rate';
+import { describeOutlook } from '../../locales/describe';
+import LeadCard from '../LeadCard';
+import type { Item } from '../../models/item';
+
+type CostPreviewProps = {
+  /** In the profile's currency, or null while the form has none. */
+  price: string | null;
+  edited?: Item;
+};
+
+export default function CostPreview({
+  price,
+  edited,
+}: CostPreviewProps): ReactNode {
+  const words = useWords();
+  const { t, format } = words;
+  const ledger = useApp(state => state.ledger);
+  const moment = useMinuteMoment();
+  if (price === null)
+    return <LeadCard label={t('item.cost')} note={t('item.costHint')} />;
+  const seconds = secondsNeeded(price, ledger.profile);
+  const forecast = forecastCost(ledger, seconds, edited, moment);
+  return (
+    <LeadCard
+      label={t('item.cost')}
+      figure={format.hours(seconds)}
+      note={describeOutlook(words, seconds, forecast, ledger.profile, moment)}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { appStore, useApp } from '../../context/appStore';
+import { hideToast } from '../../context/toasts';
+import { useWords } from '../../context/useWords';
+import { layout, type } from '../../styles/shared';
+import { COLORS, GUTTER, TOUCH_TARGET } from '../../styles/theme';
+
+type ToastCardProps = { text?: string; kind: string };
+
+const styles = StyleSheet.create({
+  toast: {
+    ...layout.spread,
+    alignSelf: 'stretch',
+    backgroundColor: COLORS.text,
+    borderRadius: 12,
+    marginHorizontal: GUTTER,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 4,
+  },
+  failure: { backgroundColor: COLORS.error },
+  text: { ...type.onAccent, flexBasis: '55%', flexGrow: 1, marginVertical: 12 },
+  undo: { ...layout.middle, minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  undoLabel: { ...type.value, color: COLORS.onAccent },
+});
+
+function undo(): void {
+  appStore.getState().undo();
+  hideToast();
+}
+
+export default function ToastCard({ text, kind }: ToastCardProps): ReactNode {
+  const { cta } = useWords();
+  const canUndo = useApp(state => kind === 'undo' && state.undoable !== null);
+  return (
+    <View
+      role="alert"
+      style={[styles.toast, kind === 'error' && styles.failure]}
+    >
+      <Text style={styles.text}>{text}</Text>
+      {canUndo && (
+        <Pressable
+          role="button"
+          onPress={undo}
+          style={({ pressed }) => [styles.undo, pressed && layout.pressed]}
+        >
+          <Text style={styles.undoLabel}>{cta('undo')}</Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useApp, useMinuteMoment } from '../../context/appStore';
+import { actAndTell } from '../../context/toasts';
+import { useWords } from '../../context/useWords';
+import { endAtShiftEnd, overrunShiftEnd } from '../../data/corrections';
+import Button from '../Button';
+import MessageCard from '../MessageCard';
+
+export default function OverrunPrompt(): ReactNode {
+  const { t, cta, format } = useWords();
+  const ledger = useApp(state => state.ledger);
+  const moment = useMinuteMoment();
+  const shiftEnd = overrunShiftEnd(ledger, moment);
+  if (shiftEnd === null) return null;
+  const time = format.time(shiftEnd, moment.zone);
+  return (
+    <MessageCard
+      title={t('prompts.overrunTitle')}
+      body={t('prompts.overrunBody', { time })}
+    >
+      <Button
+        label={cta('endAt', { time })}
+        onPress={() =>
+          actAndTell(endAtShiftEnd(), t('toasts.sessionEnded', { time }))
+        }
+      />
+    </MessageCard>
+  );
+}

@@ -1,0 +1,29 @@
+import { Text } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import type { ReactNode } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+import { useApp, useMinuteMoment } from '../../context/appStore';
+import { useWords } from '../../context/useWords';
+import { timerStatus } from '../../data/timerStatus';
+import { describeStatus } from '../../locales/describe';
+import type { AppState } from '../../context/createAppStore';
+import type { Item } from '../../models/item';
+
+type StatusLineProps = { item: Item; style: StyleProp<TextStyle> };
+
+export default function StatusLine({
+  item,
+  style,
+}: StatusLineProps): ReactNode {
+  const words = useWords();
+  const moment = useMinuteMoment();
+  const profile = useApp(state => state.ledger.profile);
+  const status = useApp(
+    useShallow((state: AppState) =>
+      timerStatus(state.ledger, item, state.moment),
+    ),
+  );
+  return (
+    <Text style={style}>{describeStatus(words, status, profile, moment)}</Text>
+  );
+}
