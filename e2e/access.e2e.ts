@@ -1,35 +1,84 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { AxeBuilder } from '@axe-core/playwright';
-import { NIGHTS, openPhone, startBrowser } from './phone';
+import de from '../locales/de';
+import en from '../locales/en';
+import deVoices from '../locales/voices/de';
+import enVoices from '../locales/voices/en';
+import doubleTextSize from './doubleTextSize';
+import { hostForTests } from './host';
+import {
+  cutOrBrokenText,
+  smallOrNamelessControls,
+  textsAndLabels,
+} from './inspect';
+import { openPhone } from './phone';
+import { tour, TOUR_START } from './tour';
 
-test('axe finds nothing serious on any screen', async t => {
-  const host = await startBrowser();
-  t.after(host.stop);
-  const phone = await openPhone(host, '12 22:00');
-  const found = [];
-  const visit = async (screen, go) => {
-    await go();
-    const { violations } = await new AxeBuilder({ page: phone.page }).analyze();
-    found.push(
-      ...violations
-        .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-        .map(({ id, nodes }) => `${screen}: ${id} ${nodes[0].html}`),
+const host = hostForTests();
+
+async function faultsOnTour(options, inspect) {
+  const phone = await openPhone(host, TOUR_START, {
+    reducedMotion: 'reduce',
+    ...options,
+  });
+  const faults = [];
+  await tour(host, phone, async screen => {
+    const found = await inspect(phone.page);
+    faults.push(...found.map(fault => `${screen}: ${fault}`));
+  });
+  return faults;
+}
+
+const stringsIn = texts =>
+  typeof texts === 'string' ? [texts] : Object.values(texts).flatMap(stringsIn);
+
+test('axe finds nothing serious on any screen', async () => {
+  const faults = await faultsOnTour({}, async page => {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    return violations
+      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+      .map(({ id, nodes }) => `${id} ${nodes[0].html}`);
+  });
+  assert.deepEqual(faults, []);
+});
+
+test('on a small phone in German, each control has a role, a German name and 44 points', async () => {
+  const german = stringsIn([de, deVoices]);
+  const english = stringsIn([en, enVoices]).filter(
+    text => !german.includes(text),
+  );
+  const faults = await faultsOnTour(
+    { locale: 'de-DE', width: 320 },
+    async page => [
+      ...(await page.evaluate(smallOrNamelessControls)),
+      ...(await page.evaluate(cutOrBrokenText)),
+      ...(await page.evaluate(textsAndLabels)).filter(
+        text => english.includes(text) || /^\w+(\.[a-z]\w+)+$|{{/.test(text),
+      ),
+    ],
+  );
+  assert.deepEqual(faults, []);
+});
+
+for (const locale of ['de-DE', 'fr-FR']) {
+  test(`at 200% text in ${locale}, no word is cut off or broken`, async () => {
+    const faults = await faultsOnTour(
+      { locale, prepare: doubleTextSize },
+      page => page.evaluate(cutOrBrokenText),
     );
-  };
-  await visit('onboarding', () => phone.see('Your pay'));
-  await visit('empty list', () => phone.onboard(NIGHTS));
-  await visit('item editor', () => phone.tap('Add'));
-  await phone.tap('Back');
-  await visit('list', () => phone.add('Camera', '249'));
-  await visit('paywall', () => phone.tap('Add'));
-  await phone.tap('Close');
-  await visit('detail', () => phone.open('£249'));
-  await visit('session editor', () => phone.tap('Add session'));
-  await phone.tap('Back');
-  await phone.tap('Skip it');
-  await visit('history', () => phone.tab('History'));
-  await visit('settings', () => phone.tab('Settings'));
-  await visit('schedule', () => phone.open('^Schedule'));
-  assert.deepEqual(found, []);
+    assert.deepEqual(faults, []);
+  });
+}
+
+test('with reduced motion, a toast is in place at once', async () => {
+  const phone = await openPhone(host, '12 08:00', { reducedMotion: 'reduce' });
+  await phone.onboard();
+  await phone.add('Camera', '180');
+  await phone.open('£180');
+  await phone.tap('Delete');
+  await phone.see('Deleted Camera');
+  // The page's clock stands still, so an animation would never get there.
+  const { y, height } = await phone.page.getByRole('alert').boundingBox();
+  assert.equal(y + height, 844 - 96);
 });
