@@ -1,20 +1,21 @@
-import { readCopy, setCopyAside, writeCopy } from './copy';
+import { pagesHeldBy, readCopy, setCopyAside, writeCopy } from './copy';
 import eraseEverything from './eraseEverything';
-import { encodeHead, encodeRows, paginate } from './format';
+import { encodeHead } from './format';
 import { ERASING, HEAD, isUnder, MAIN_COPY, SPARE_COPY } from './keys';
+import { splitIntoPages } from './pages';
 import type { LoadTrouble, SavedData } from '../models/savedData';
 import type { Page } from './format';
 import type { KeyValueStore } from './keys';
 
-export type Loaded =
+type Loaded =
   | { kind: 'empty' }
   | { kind: 'halfErased' }
-  /** Untidy data was left by an interrupted save, which the next completes. */
+  /** Untidy: a save was cut short or the spare is damaged. Any save mends it. */
   | { kind: 'opened'; data: SavedData; isUntidy: boolean }
   | { kind: 'blocked'; trouble: LoadTrouble; lastGood: SavedData | null };
 
 /** One call at a time: the caller waits for each before the next. */
-export type Archive = {
+type Archive = {
   /** Writes nothing. */
   load: () => Promise<Loaded>;
   save: (data: SavedData) => Promise<void>;
@@ -29,6 +30,7 @@ export default function createArchive(store: KeyValueStore): Archive {
   let inMain: Page[] = [];
   let inSpare: Page[] = [];
   let revision = 0;
+  let dropsUnreadable = false;
 
   async function load(): Promise<Loaded> {
     const [keys, spareHead, main] = await Promise.all([
@@ -43,11 +45,13 @@ export default function createArchive(store: KeyValueStore): Archive {
     if (main.ok) {
       const { data, pages, headText } = main.value;
       const copyKeys = keys.filter(isUnder(MAIN_COPY, SPARE_COPY));
-      const isLevel = spareHead === headText;
       inMain = pages;
-      if (isLevel) inSpare = pages;
+      inSpare = await pagesHeldBy(store, SPARE_COPY, pages);
       revision = main.value.revision;
-      const isUntidy = !isLevel || copyKeys.length !== 2 * (pages.length + 1);
+      const isUntidy =
+        spareHead !== headText ||
+        inSpare.length < pages.length ||
+        copyKeys.length !== 2 * (pages.length + 1);
       return { kind: 'opened', data, isUntidy };
     }
 
@@ -68,30 +72,27 @@ export default function createArchive(store: KeyValueStore): Archive {
     revision += 1;
     // After a recovery only the spare has pages, and no room for a second set.
     const reusable = inMain.length > 0 ? inMain : inSpare;
-    const pages = paginate(data, reusable, revision);
-    const texts = new Map<Page, string>();
-    const copy = {
-      pages,
-      headText: encodeHead(data, pages, revision),
-      textOf: (page: Page) => {
-        const text = texts.get(page) ?? encodeRows(page);
-        texts.set(page, text);
-        return text;
-      },
-    };
-    await writeCopy(store, MAIN_COPY, copy, inMain);
+    const pages = splitIntoPages(data.ledger, reusable, revision);
+    const contents = { headText: encodeHead(data, pages, revision), pages };
+    await writeCopy(store, MAIN_COPY, contents, inMain);
     inMain = pages;
-    await writeCopy(store, SPARE_COPY, copy, inSpare);
+    await writeCopy(store, SPARE_COPY, contents, inSpare);
     inSpare = pages;
   }
 
-  return {
-    load,
-    save,
-    setAside: async ({ keepSpare }) => {
-      await setCopyAside(store, MAIN_COPY);
-      if (!keepSpare) await setCopyAside(store, SPARE_COPY);
-    },
-    erase: () => eraseEverything(store),
-  };
+  async function setAside({
+    keepSpare,
+  }: {
+    keepSpare: boolean;
+  }): Promise<void> {
+    const options = { dropsUnreadable };
+    // A read that fails may work later, so the first attempt gives nothing up.
+    // The second does, or one bad key would lock the user out for good.
+    dropsUnreadable = true;
+    await setCopyAside(store, MAIN_COPY, options);
+    if (!keepSpare) await setCopyAside(store, SPARE_COPY, options);
+    dropsUnreadable = false;
+  }
+
+  return { load, save, setAside, erase: () => eraseEverything(store) };
 }

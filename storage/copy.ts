@@ -1,21 +1,22 @@
 import { accept, refuse } from '../models/outcome';
-import { assemble, decodeHead, decodeRows, isNewerFormat } from './format';
-import { HEAD, keysUnder, removeKeys, SET_ASIDE } from './keys';
+import { decodeHead, decodeRows, isNewerFormat } from './format';
+import {
+  HEAD,
+  keysUnder,
+  readKeys,
+  removeKeys,
+  SET_ASIDE,
+  writeKeys,
+} from './keys';
+import { joinPages } from './pages';
 import type { Outcome } from '../models/outcome';
 import type { LoadTrouble, SavedData } from '../models/savedData';
 import type { Page } from './format';
 import type { KeyValueStore } from './keys';
 
-export type Copy = {
-  data: SavedData;
-  pages: Page[];
-  revision: number;
-  headText: string;
-};
+type Contents = { headText: string; pages: Page[] };
 
-type Draft = Pick<Copy, 'pages' | 'headText'> & {
-  textOf: (page: Page) => string;
-};
+type Copy = Contents & { data: SavedData; revision: number };
 
 export async function readCopy(
   store: KeyValueStore,
@@ -29,23 +30,33 @@ export async function readCopy(
 
     trouble = 'damaged';
     if (isNewerFormat(headText)) return refuse('newer');
-    const head = decodeHead(headText);
+    const { revision, settings, ledger, pages: named } = decodeHead(headText);
 
     trouble = 'unreadable';
-    const keys = head.pages.map(({ name }) => prefix + name);
-    const texts = new Map(keys.length > 0 ? await store.multiGet(keys) : []);
+    const keys = named.map(({ name }) => prefix + name);
+    const texts = await readKeys(store, keys);
 
     trouble = 'damaged';
-    const pages = head.pages.map(({ list, name }) => ({
-      list,
-      name,
-      rows: decodeRows(list, texts.get(prefix + name) ?? ''),
-    }));
-    const { revision } = head;
-    return accept({ data: assemble(head, pages), pages, revision, headText });
+    const pages = named.map(({ list, name }): Page => {
+      const text = texts.get(prefix + name) ?? '';
+      return { list, name, rows: decodeRows(list, text), text };
+    });
+    const data = { settings, ledger: { ...ledger, ...joinPages(pages) } };
+    return accept({ headText, pages, data, revision });
   } catch {
     return refuse(trouble);
   }
+}
+
+/** The pages that a copy holds to the letter. Comparing spares decoding them. */
+export async function pagesHeldBy(
+  store: KeyValueStore,
+  prefix: string,
+  pages: Page[],
+): Promise<Page[]> {
+  const keys = pages.map(({ name }) => prefix + name);
+  const texts = await readKeys(store, keys).catch(() => null);
+  return pages.filter(({ name, text }) => texts?.get(prefix + name) === text);
 }
 
 /**
@@ -55,15 +66,18 @@ export async function readCopy(
 export async function writeCopy(
   store: KeyValueStore,
   prefix: string,
-  { pages, headText, textOf }: Draft,
+  { headText, pages }: Contents,
   alreadyWritten: Page[],
 ): Promise<void> {
   const written = new Set(alreadyWritten);
   const present = new Set(await keysUnder(store, prefix));
-  const due = pages
-    .filter(page => !written.has(page) || !present.has(prefix + page.name))
-    .map((page): [string, string] => [prefix + page.name, textOf(page)]);
-  if (due.length > 0) await store.multiSet(due);
+  const due = pages.filter(
+    page => !written.has(page) || !present.has(prefix + page.name),
+  );
+  await writeKeys(
+    store,
+    due.map(({ name, text }) => [prefix + name, text]),
+  );
   await store.setItem(prefix + HEAD, headText);
 
   present.delete(prefix + HEAD);
@@ -75,14 +89,22 @@ export async function writeCopy(
 export async function setCopyAside(
   store: KeyValueStore,
   prefix: string,
+  { dropsUnreadable }: { dropsUnreadable: boolean },
 ): Promise<void> {
   const keys = await keysUnder(store, prefix);
-  if (keys.length === 0) return;
   const folder = `${SET_ASIDE}${(await keysUnder(store, SET_ASIDE)).length}/`;
-  const entries = await store.multiGet(keys);
-  await store.multiSet(
-    entries.map(([key, text]) => [folder + key, text ?? '']),
+  // Key by key, since one that is unreadable fails a whole multiGet.
+  const entries = await Promise.all(
+    keys.map(async (key): Promise<[string, string][]> => {
+      try {
+        return [[folder + key, (await store.getItem(key)) ?? '']];
+      } catch (error) {
+        if (dropsUnreadable) return [];
+        throw error;
+      }
+    }),
   );
+  await writeKeys(store, entries.flat());
   // Without its head a copy is gone at once, rather than damaged for a while.
   await removeKeys(store, [prefix + HEAD]);
   await removeKeys(store, keys);

@@ -29,7 +29,22 @@ export async function keysUnder(
   return (await store.getAllKeys()).filter(isUnder(...prefixes));
 }
 
-/** AsyncStorage throws on an empty list of keys. */
+// AsyncStorage throws on an empty list, so these pass one by.
+
+export async function readKeys(
+  store: KeyValueStore,
+  keys: string[],
+): Promise<Map<string, string | null>> {
+  return new Map(keys.length > 0 ? await store.multiGet(keys) : []);
+}
+
+export async function writeKeys(
+  store: KeyValueStore,
+  entries: [string, string][],
+): Promise<void> {
+  if (entries.length > 0) await store.multiSet(entries);
+}
+
 export async function removeKeys(
   store: KeyValueStore,
   keys: string[],
