@@ -37,7 +37,7 @@ function EarningActivity(
   if (!shown) return { banner: <Image systemName="tag" /> };
   const { symbol, status, caption, figure, bar } = shown;
 
-  const interval = ({ from, to }: Sweep) => ({
+  const interval = ({ from, to }: Sweep): { lower: Date; upper: Date } => ({
     lower: new Date(from),
     upper: new Date(to),
   });

@@ -13,6 +13,8 @@ declare const {
   Text,
   VStack,
   ZStack,
+  accessibilityElement,
+  accessibilityLabel,
   background,
   containerBackground,
   font,
@@ -72,20 +74,38 @@ function ItemWidget(
   }
 
   if (widgetFamily === 'accessoryCircular') {
+    // The ring has room for the name's first letters, so VoiceOver gets it whole.
+    const parts = progress ? [title, progress.percent, progress.left] : [title];
+    const spoken = onLockScreen.concat(
+      accessibilityElement('ignore'),
+      accessibilityLabel(parts.join(', ')),
+    );
     return (
-      <ZStack modifiers={onLockScreen}>
+      <ZStack modifiers={spoken}>
         <Gauge
           value={progress ? progress.fraction : 0}
           modifiers={[gaugeStyle('circularCapacity')]}
         />
-        <VStack spacing={0} modifiers={[frame({ width: 42 })]}>
-          {progress ? (
-            fitted(progress.percent, 15, true)
-          ) : (
+        {progress ? (
+          <VStack spacing={0} modifiers={[frame({ width: 42 })]}>
+            <Text
+              modifiers={[
+                font({ size: 9 }),
+                lineLimit(1),
+                padding({ horizontal: 3 }),
+              ]}
+            >
+              {title}
+            </Text>
+            {fitted(progress.percent, 14, true)}
+            {fitted(progress.shortLeft, 9)}
+          </VStack>
+        ) : (
+          <VStack spacing={0} modifiers={[frame({ width: 42 })]}>
             <Image systemName={symbol} size={14} />
-          )}
-          {fitted(progress ? progress.left : title, 9)}
-        </VStack>
+            {fitted(title, 9)}
+          </VStack>
+        )}
       </ZStack>
     );
   }

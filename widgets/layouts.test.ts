@@ -76,7 +76,7 @@ async function startAtTen() {
 
 describe.each(FAMILIES)('the %s widget', family => {
   const hasMeter = family !== 'accessoryInline';
-  const hasName = family !== 'accessoryCircular';
+  const isCircular = family === 'accessoryCircular';
   const links = ({ modifiers }) =>
     modifiers
       .filter(({ $type }) => $type === 'widgetURL')
@@ -105,12 +105,26 @@ describe.each(FAMILIES)('the %s widget', family => {
     }
     const widget = drawWidget(widgetAt(time), family);
     expect(widget.text).toContain(`${percent}%`);
-    expect(widget.text).toContain(left);
-    expect(widget.text.includes('Boots')).toBe(hasName);
+    expect(widget.text).toContain(
+      isCircular ? left.replace(' left', '') : left,
+    );
+    expect(widget.text).toContain('Boots');
     expect(widget.text.includes(status)).toBe(family === 'systemMedium');
     expect(widget.meters).toEqual(hasMeter ? [percent / 100] : []);
     expect(links(widget)).toEqual([`pricehours://item/${activeId()}`]);
   });
+});
+
+test('the circular widget gives its whole text to VoiceOver', async () => {
+  await startAtTen();
+  const widget = drawWidget(widgetAt('11:00'), 'accessoryCircular');
+  expect(widget.text).toBe('Boots | 20% | 4 h 0 m');
+  expect(widget.modifiers).toEqual(
+    expect.arrayContaining([
+      { $type: 'accessibilityElement', children: 'ignore' },
+      { $type: 'accessibilityLabel', label: 'Boots, 20%, 4 h 0 m left' },
+    ]),
+  );
 });
 
 test.each([

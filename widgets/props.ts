@@ -16,6 +16,8 @@ export type WidgetProps = Palette & {
     fraction: number;
     percent: string;
     left: string;
+    /** The same without words around the hours, for the circular widget. */
+    shortLeft: string;
     status: string;
   };
 };

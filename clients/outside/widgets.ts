@@ -4,9 +4,11 @@ import loadExpoWidgets from './loadExpoWidgets';
 import type { Instant } from '../../models/time';
 import type { WidgetProps } from '../../widgets/props';
 
-export type Widgets = {
+export type WidgetEntry = { at: Instant; props: WidgetProps };
+
+type Widgets = {
   /** Replaces the timeline of all five widgets. */
-  publish: (timeline: { at: Instant; props: WidgetProps }[]) => void;
+  publish: (timeline: WidgetEntry[]) => void;
 };
 
 export default function openWidgets(): Widgets | null {

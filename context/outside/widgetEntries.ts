@@ -2,8 +2,8 @@ import { secondsInHour } from 'date-fns/constants';
 import widgetTimeline from '../../data/widgetTimeline';
 import { itemLink, LIST_LINK, paletteOf } from './scene';
 import type { Scene } from './scene';
+import type { WidgetEntry } from '../../clients/outside/widgets';
 import type { GlanceStatus, WidgetSnapshot } from '../../models/glance';
-import type { Instant } from '../../models/time';
 import type { SymbolName, WidgetProps } from '../../widgets/props';
 
 const SYMBOLS: Record<GlanceStatus['kind'], SymbolName> = {
@@ -35,21 +35,16 @@ function progressOf(
   const { t, format } = scene.words;
   const text = statusText(status, scene);
   if (status.kind === 'otherCurrency') {
-    return {
-      fraction: 0,
-      percent: '–',
-      left: text,
-      status: t('glance.stopped'),
-    };
+    const shown = { percent: '–', left: text, shortLeft: text };
+    return { ...shown, fraction: 0, status: t('glance.stopped') };
   }
   const hours = format.hours(Math.round(hoursLeft * secondsInHour));
+  const earned = status.kind === 'earned' ? t('wishList.earned') : null;
   return {
     fraction: pct / 100,
     percent: format.percent(pct),
-    left:
-      status.kind === 'earned'
-        ? t('wishList.earned')
-        : t('glance.left', { hours }),
+    left: earned ?? t('glance.left', { hours }),
+    shortLeft: earned ?? hours,
     status: text,
   };
 }
@@ -69,9 +64,7 @@ function propsOf(snapshot: WidgetSnapshot | null, scene: Scene): WidgetProps {
 }
 
 /** The widgets' timeline, in the user's language and accent. */
-export default function widgetEntries(
-  scene: Scene,
-): { at: Instant; props: WidgetProps }[] {
+export default function widgetEntries(scene: Scene): WidgetEntry[] {
   return widgetTimeline(scene.ledger, scene.moment).map(({ at, snapshot }) => ({
     at,
     props: propsOf(snapshot, scene),
