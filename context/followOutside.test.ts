@@ -8,6 +8,7 @@ import {
 import { savePay, saveSchedule, setAutoTrack } from '../data/profileActions';
 import { startTimer, stopTimer } from '../data/timerActions';
 import { ACCENT_COLORS } from '../styles/theme';
+import { LIFETIME } from '../testing/launch';
 import {
   act,
   activeId,
@@ -55,12 +56,7 @@ async function startByHand(price = '50') {
 }
 
 async function wishForAnother(name, price) {
-  appStore.getState().setEntitlement({
-    premium: true,
-    productId: 'lifetime',
-    expiresAt: null,
-    checkedAt: 0,
-  });
+  appStore.getState().setEntitlement(LIFETIME);
   await wish(name, price);
   return appStore.getState().ledger.items.at(-1).id;
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { chromium } from 'playwright-core';
 import { ACCENTS } from '../models/settings';
 import { ACCENT_COLORS, COLORS } from '../styles/theme';
+import { runCommand } from './command';
 
 type Drawing = { name: string; pixels: number; shapes: string };
 
@@ -71,4 +72,4 @@ async function drawIcons(): Promise<void> {
   }
 }
 
-drawIcons();
+runCommand(drawIcons);

@@ -1,6 +1,7 @@
 import LookupError from '../clients/retailer/LookupError';
 import fetchProduct from '../clients/retailer/fetchProduct';
 import { readLink } from '../data/link';
+import { runCommand } from './command';
 
 async function lookUp(text: string): Promise<object> {
   const link = readLink(text);
@@ -14,15 +15,9 @@ async function lookUp(text: string): Promise<object> {
   }
 }
 
-async function main(links: string[]): Promise<void> {
-  if (links.length === 0) {
-    console.error('Usage: npm run -s lookup -- URL...');
-    process.exitCode = 2;
-  }
+async function lookUpAll(links: string[]): Promise<void> {
+  if (links.length === 0) throw new Error('Usage: npm run -s lookup -- URL...');
   for (const link of links) console.log(JSON.stringify(await lookUp(link)));
 }
 
-main(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error);
-  process.exitCode = 1;
-});
+runCommand(lookUpAll);

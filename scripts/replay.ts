@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import { givenPath, runCommand } from './command';
 import playScenario from './replay/playScenario';
 import readScenarios from './replay/scenario';
 import type { Scenario } from './replay/scenario';
 
 function readFile(file: string): Scenario[] {
   try {
-    const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '', file));
+    // Unlike readFileSync's own decoding, TextDecoder drops a byte order mark.
+    const bytes = readFileSync(givenPath(file));
     return readScenarios(JSON.parse(new TextDecoder().decode(bytes)));
   } catch (error) {
     const { message } = error as Error;
@@ -15,7 +16,7 @@ function readFile(file: string): Scenario[] {
   }
 }
 
-async function replay(file: string | undefined): Promise<void> {
+async function replay([file]: string[]): Promise<void> {
   if (!file) throw new Error('Usage: npm run -s replay -- FILE');
   for (const scenario of readFile(file)) {
     const observations = await playScenario(scenario);
@@ -32,7 +33,4 @@ async function replay(file: string | undefined): Promise<void> {
   }
 }
 
-replay(process.argv[2]).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 2;
-});
+runCommand(replay);

@@ -1,42 +1,33 @@
-import { secondsInDay, secondsInHour } from 'date-fns/constants';
+import { secondsInDay } from 'date-fns/constants';
 import { emptyLedger } from '../data/ledger';
-import { secondsNeeded } from '../data/rate';
-import { breaksIn } from '../data/schedule';
+import { moneyEarned, secondsNeeded } from '../data/rate';
+import { breaksIn, shiftsIn } from '../data/schedule';
 import { paidSecondsOf } from '../data/sessions';
 import { clip } from '../data/spans';
-import { weekdayOf } from '../data/wallClock';
 import zoneNamed from '../data/zone';
 import { DEFAULT_SETTINGS } from '../models/settings';
 import createArchive from '../storage/archive';
+import { DAY_WORKER } from '../testing/week';
 import memoryStorage from './memoryStorage';
-import type { Day } from '../data/wallClock';
 import type { Item } from '../models/item';
 import type { Profile } from '../models/profile';
 import type { SavedData } from '../models/savedData';
 import type { Session } from '../models/session';
-import type { Instant } from '../models/time';
+import type { Instant, Span } from '../models/time';
 
 const DECIDED_ITEMS = 1000;
 const OPEN_ITEMS = 50;
 const WORK_DAYS = 2500;
 const SESSIONS_A_DAY = 2;
-const SHIFT_START = 9 * secondsInHour;
-const SHIFT_SECONDS = 8.5 * secondsInHour;
+const UTC = zoneNamed('UTC');
 
 const PROFILE: Profile = {
+  ...DAY_WORKER,
   payAmount: '18',
-  payPeriod: 'hour',
-  isGross: false,
-  taxRatePct: '0',
-  currency: 'EUR',
-  workDays: [1, 2, 3, 4, 5],
-  shiftStart: '09:00',
-  shiftEnd: '17:30',
   breaks: [
     { start: '11:00', minutes: 15 },
     { start: '14:00', minutes: 30 },
   ],
-  autoTrack: false,
 };
 
 const NAMES = [
@@ -80,8 +71,7 @@ function workedOn(id: number, sessions: Session[]): Item {
 
 function decidedItem(id: number, sessions: Session[]): Item {
   const item = workedOn(id, sessions);
-  const cents = (item.earnedSeconds * Number(PROFILE.payAmount)) / 36;
-  const price = String(Math.floor(cents) / 100);
+  const price = String(moneyEarned(item.earnedSeconds, PROFILE, 2));
   return {
     ...item,
     price,
@@ -92,25 +82,21 @@ function decidedItem(id: number, sessions: Session[]): Item {
   };
 }
 
-function workDaysBefore(now: Instant): Day[] {
-  const days: Day[] = [];
-  const yesterday = Math.floor(now / secondsInDay) - 1;
-  for (let day = yesterday; days.length < WORK_DAYS; day -= 1) {
-    if (PROFILE.workDays.includes(weekdayOf(day))) days.push(day);
-  }
-  return days.reverse();
+function shiftsBeforeToday(now: Instant): Span[] {
+  const end = now - (now % secondsInDay);
+  // Twice as many days as shifts is ample for a five-day week.
+  const start = end - 2 * WORK_DAYS * secondsInDay;
+  return shiftsIn(PROFILE, { start, end }, UTC).slice(-WORK_DAYS);
 }
 
 /** Every shift, cut into equal sessions that belong to no item yet. */
 function workedTime(now: Instant, scale: number): Session[] {
   const length = SESSIONS_A_DAY * scale;
-  const seconds = Math.floor(SHIFT_SECONDS / length);
-  return workDaysBefore(now).flatMap(day => {
-    const start = day * secondsInDay + SHIFT_START;
-    const shift = { start, end: start + SHIFT_SECONDS };
-    const breaks = breaksIn(PROFILE, shift, zoneNamed('UTC'));
+  return shiftsBeforeToday(now).flatMap(shift => {
+    const seconds = Math.floor((shift.end - shift.start) / length);
+    const breaks = breaksIn(PROFILE, shift, UTC);
     return Array.from({ length }, (_, index): Session => {
-      const startedAt = start + index * seconds;
+      const startedAt = shift.start + index * seconds;
       const endedAt = startedAt + seconds;
       return {
         id: '',

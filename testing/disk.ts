@@ -18,7 +18,6 @@ export default function createDisk(initial = new Map()) {
     refusesRead: _key => false,
     /** Reads answer with what they found, once this has resolved. */
     readsWaitFor: Promise.resolve(),
-    storage: memory,
   };
 
   function write(key, text) {

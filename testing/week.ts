@@ -1,3 +1,7 @@
+import type { ItemDetails } from '../models/item';
+import type { Profile } from '../models/profile';
+import type { Instant, Span } from '../models/time';
+
 // Readable times in the week from Monday 11 January 2027, on Berlin's clock.
 const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MONDAY = Date.parse('2027-01-11T00:00:00+01:00') / 1000;
@@ -7,19 +11,24 @@ export const HOUR = 3600;
 export const DAY = 24 * HOUR;
 
 /** "Tue 09:30", "Tue 09:30:15", a week later "Tue+1 09:30", or ISO. */
-export function at(time) {
+export function at(time: string | Instant): Instant {
   if (typeof time === 'number') return time;
-  const parts = /^(\w{3})([+-]\d+)? (\d\d):(\d\d)(?::(\d\d))?$/.exec(time);
+  const parts = /^\w{3}([+-]\d+)? (\d\d):(\d\d)(?::(\d\d))?$/.exec(time);
   if (!parts) return Date.parse(time) / 1000;
-  const [weeks, hours, minutes, seconds] = parts.slice(2).map(n => +(n ?? 0));
-  const days = DAYS.indexOf(parts[1]) + 7 * weeks;
+  const [weeks = 0, hours = 0, minutes = 0, seconds = 0] = parts
+    .slice(1)
+    .map(part => Number(part ?? 0));
+  const days = DAYS.indexOf(time.slice(0, 3)) + 7 * weeks;
   return MONDAY + days * DAY + hours * HOUR + minutes * MINUTE + seconds;
 }
 
-export const span = (start, end) => ({ start: at(start), end: at(end) });
+export const span = (start: string | Instant, end: string | Instant): Span => ({
+  start: at(start),
+  end: at(end),
+});
 
 /** Pays 36 an hour, so that a cent is a second. */
-export const DAY_WORKER = {
+export const DAY_WORKER: Profile = {
   payAmount: '36',
   payPeriod: 'hour',
   isGross: false,
@@ -32,9 +41,9 @@ export const DAY_WORKER = {
   autoTrack: false,
 };
 
-export const AUTO_DAY_WORKER = { ...DAY_WORKER, autoTrack: true };
+export const AUTO_DAY_WORKER: Profile = { ...DAY_WORKER, autoTrack: true };
 
-export const NIGHT_NURSE = {
+export const NIGHT_NURSE: Profile = {
   ...AUTO_DAY_WORKER,
   shiftStart: '22:00',
   shiftEnd: '06:00',
@@ -42,7 +51,7 @@ export const NIGHT_NURSE = {
 };
 
 /** Details of an item that costs so many hours at 36 an hour. */
-export const costing = (hours, name = 'Bike') => ({
+export const costing = (hours: number, name = 'Bike'): ItemDetails => ({
   name,
   price: String(Math.round(hours * HOUR) / 100),
   currency: 'EUR',

@@ -1,4 +1,3 @@
-import createAppStore from '../../context/createAppStore';
 import { decimalMarkOf } from '../../data/format';
 import {
   activateItem,
@@ -14,14 +13,15 @@ import { startTimer, stopTimer } from '../../data/timerActions';
 import { readPrice } from '../../data/typedAmount';
 import zoneNamed from '../../data/zone';
 import { accept } from '../../models/outcome';
-import memoryStorage from '../memoryStorage';
-import type { AppState, AppStore } from '../../context/createAppStore';
+import launchStore from '../launchStore';
+import type { AppState } from '../../context/createAppStore';
 import type { Action } from '../../data/ledger';
 import type { Item } from '../../models/item';
 import type { Ledger } from '../../models/ledger';
+import type { Moment } from '../../models/time';
 import type { Scenario, Step } from './scenario';
 
-export type Observation = {
+type Observation = {
   timer: 'auto' | 'manual' | null;
   asking: boolean;
   active: string | null;
@@ -88,20 +88,17 @@ function observe({ ledger, moment }: AppState): Observation {
 
 /** Drives the real store and persistence, as a premium user. */
 export default async function playScenario({
+  name,
   zone,
   locale = 'en-US',
   profile,
   steps,
 }: Scenario): Promise<Observation[]> {
-  const storage = memoryStorage();
+  const entries = new Map<string, string>();
   let moment = { now: steps[0]?.at ?? 0, zone: zoneNamed(zone) };
-  const launch = async (): Promise<AppStore> => {
-    const launched = createAppStore(storage, () => moment);
-    await launched.getState().load();
-    return launched;
-  };
+  const readMoment = (): Moment => moment;
 
-  let store = await launch();
+  let store = await launchStore(entries, readMoment);
   store.getState().onboard(profile);
   store.getState().setEntitlement({
     premium: true,
@@ -109,15 +106,22 @@ export default async function playScenario({
     expiresAt: null,
     checkedAt: moment.now,
   });
+  await store.getState().whenSaved();
 
   const observations: Observation[] = [];
-  for (const step of steps) {
-    await store.getState().whenSaved();
+  for (const [index, step] of steps.entries()) {
     moment = { now: step.at, zone: zoneNamed(step.zone ?? moment.zone.name) };
-    if (step.do === 'relaunch') store = await launch();
+    if (step.do === 'relaunch') store = await launchStore(entries, readMoment);
     store.getState().tick();
     const action = actionOf(step, store.getState().ledger, locale);
     if (action) store.getState().act(action);
+    await store.getState().whenSaved();
+    // A file can hold what the forms refuse, such as a week with no paid time.
+    if (store.getState().saveFailed) {
+      throw new Error(
+        `${name}, step ${index + 1}: the result is not valid data`,
+      );
+    }
     observations.push(observe(store.getState()));
   }
   return observations;

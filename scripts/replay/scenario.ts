@@ -5,15 +5,27 @@ import { instantSchema } from '../../models/time';
 
 z.config(z.locales.en());
 
-const zoneSchema = z.string().check(
-  z.refine(timeZone => {
-    try {
-      return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-    } catch {
-      return false;
-    }
-  }, 'Unknown time zone'),
+/** Intl tells a name that it does not take only by throwing. */
+function intlName(
+  use: (name: string) => unknown,
+  message: string,
+): z.ZodMiniString {
+  return z.string().check(
+    z.refine(name => {
+      try {
+        return Boolean(use(name));
+      } catch {
+        return false;
+      }
+    }, message),
+  );
+}
+
+const zoneSchema = intlName(
+  timeZone => new Intl.DateTimeFormat('en', { timeZone }),
+  'Unknown time zone',
 );
+const localeSchema = intlName(Intl.getCanonicalLocales, 'Not a locale');
 
 // Without an offset, a time would be read in the zone of whoever replays it.
 const timeSchema = z.pipe(z.iso.datetime({ offset: true }), instantSchema);
@@ -27,13 +39,20 @@ const item = z.string();
 
 const stepSchema = z.discriminatedUnion('do', [
   z.object({ ...every, do: z.enum(['open', 'relaunch', 'start', 'stop']) }),
-  z.object({
-    ...every,
-    do: z.literal('add'),
-    item,
-    price: z.optional(amountSchema),
-    typed: z.optional(z.string()),
-  }),
+  z
+    .object({
+      ...every,
+      do: z.literal('add'),
+      item,
+      price: z.optional(amountSchema),
+      typed: z.optional(z.string()),
+    })
+    .check(
+      z.refine(
+        ({ price, typed }) => (price ?? typed) !== undefined,
+        'Needs price or typed',
+      ),
+    ),
   z.object({ ...every, do: z.literal('activate'), item }),
   z.object({ ...every, do: z.literal('price'), item, price: amountSchema }),
   z.object({
@@ -58,7 +77,7 @@ const stepSchema = z.discriminatedUnion('do', [
 const scenarioSchema = z.object({
   name: z.string(),
   zone: zoneSchema,
-  locale: z.optional(z.string()),
+  locale: z.optional(localeSchema),
   profile: profileSchema,
   steps: z.array(stepSchema),
 });

@@ -6,7 +6,7 @@ import { appStore } from '../../context/appStore';
 import followOutside from '../../context/followOutside';
 import { addItem } from '../../data/itemActions';
 import { activeItem } from '../../data/ledger';
-import { STARTER_PROFILE } from '../../models/profile';
+import { at, costing, DAY_WORKER } from '../week';
 import { installAppIcons } from './fakeAppIcons';
 import { installExpoWidgets, widgetKit } from './fakeExpoWidgets';
 import { installNotifyKit } from './fakeNotifyKit';
@@ -16,21 +16,13 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Europe/Berlin', uses24hourClock: true }],
 }));
 
-/** 10 an hour, Monday to Friday 09:00–17:30, with a break at 12:00–12:30. */
-const PROFILE = {
-  ...STARTER_PROFILE,
-  payAmount: '10',
-  payPeriod: 'hour',
-  currency: 'EUR',
-  shiftEnd: '17:30',
-  breaks: [{ start: '12:00', minutes: 30 }],
-};
+const PROFILE = { ...DAY_WORKER, payAmount: '10' };
 
 const listeners = new Set();
 let follower = null;
 
 /** Milliseconds at a time of day on Tuesday 12 January 2027, in Berlin. */
-export const tuesday = time => Date.parse(`2027-01-12T${time}+01:00`);
+export const tuesday = time => at(`Tue ${time}`) * 1000;
 
 export const nextFrame = () => jest.advanceTimersByTimeAsync(50);
 
@@ -78,7 +70,7 @@ export async function onboard(change = {}) {
 }
 
 export const wish = (name, price) =>
-  act(addItem({ name, price, currency: 'EUR', url: null, imageUrl: null }));
+  act(addItem({ ...costing(1, name), price }));
 
 export const activeId = () => activeItem(appStore.getState().ledger).id;
 

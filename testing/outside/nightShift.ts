@@ -3,35 +3,24 @@ import { emptyLedger } from '../../data/ledger';
 import { perform } from '../../data/settle';
 import { startTimer } from '../../data/timerActions';
 import zoneNamed from '../../data/zone';
-import { STARTER_PROFILE } from '../../models/profile';
-import { fromIso } from '../../models/time';
+import { at, costing, NIGHT_NURSE } from '../week';
 
 export const zone = zoneNamed('Europe/Berlin');
 
 /** 22:30 on the Saturdays before Berlin's clocks go forward and back. */
-export const SPRING = fromIso('2027-03-27T22:30:00+01:00');
-export const AUTUMN = fromIso('2027-10-30T22:30:00+02:00');
+export const SPRING = at('2027-03-27T22:30:00+01:00');
+export const AUTUMN = at('2027-10-30T22:30:00+02:00');
 
 /** A running session at 10 an hour, on nights 22:00–06:00 with a break. */
 export function nightShift(now, price, change = {}) {
   const profile = {
-    ...STARTER_PROFILE,
+    ...NIGHT_NURSE,
     payAmount: '10',
-    payPeriod: 'hour',
     workDays: [0, 1, 2, 3, 4, 5, 6],
-    shiftStart: '22:00',
-    shiftEnd: '06:00',
     breaks: [{ start: '01:45', minutes: 30 }],
-    autoTrack: true,
     ...change,
   };
-  const item = {
-    name: 'Boots',
-    price,
-    currency: 'USD',
-    url: null,
-    imageUrl: null,
-  };
+  const item = { ...costing(1, 'Boots'), price };
   const moment = { now, zone };
   const ledger = perform(emptyLedger(profile, now), moment, addItem(item));
   return perform(ledger, moment, startTimer(ledger.items[0].id));
