@@ -84,6 +84,13 @@ it.each([
     'Caf\xc3\xa9',
     'Café',
   ],
+  [
+    'a byte order mark, over its header',
+    'text/html; charset=ISO-8859-1',
+    '\xef\xbb\xbf',
+    'Caf\xc3\xa9',
+    'Café',
+  ],
   ['nothing', 'text/html', '', 'Caf\xc3\xa9', 'Café'],
   ['an unknown name', 'text/html; charset=shift_jis', '', '\x8c\x43', null],
 ])(

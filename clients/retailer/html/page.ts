@@ -21,8 +21,11 @@ type Decoder = {
 const META_SEARCH_BYTES = 4096;
 const HEADER_CHARSET = /charset\s*=\s*["']?([\w-]+)/i;
 const META_CHARSET = /<meta\s[^>]*charset\s*=\s*["']?([\w-]+)/i;
+const UTF8_MARK = [0xef, 0xbb, 0xbf];
 
 function declaredCharset({ bytes, contentType }: Page): string | undefined {
+  // As in browsers, a byte order mark outranks a server's default header.
+  if (UTF8_MARK.every((byte, index) => bytes[index] === byte)) return 'utf-8';
   const start = new TextDecoder().decode(bytes.subarray(0, META_SEARCH_BYTES));
   return (HEADER_CHARSET.exec(contentType) ?? META_CHARSET.exec(start))?.[1];
 }
