@@ -14,7 +14,7 @@ import { useWords } from './useWords';
 import type { Scene } from './outside/scene';
 import type { Instant } from '../models/time';
 
-export type OutsideFollower = {
+type OutsideFollower = {
   /** Publishes again, since the system may have changed things meanwhile. */
   onForeground: () => void;
   stop: () => void;
@@ -64,6 +64,7 @@ export default function followOutside(): OutsideFollower {
   }
 
   const publish = afterFrame(() => {
+    // Or the one chance to ask would be spent on an errand that does nothing.
     if (appStore.getState().phase !== 'ready') return;
     updateActivity();
     updateWidgets();
@@ -86,9 +87,9 @@ export default function followOutside(): OutsideFollower {
   const lifecycle = Lifecycle.addEventListener('change', status => {
     // No frame comes once the app is in the background.
     if (status !== 'active') publish.flush();
-    if (appStore.getState().phase === 'ready') updateIcon();
+    updateIcon();
   });
-  if (appStore.getState().phase === 'ready') publish.request();
+  publish.request();
 
   return {
     onForeground: publish.request,

@@ -10,7 +10,8 @@ export default async function launchStore(
 ): Promise<AppStore> {
   const store = createAppStore(memoryStorage(entries), readMoment);
   await store.getState().load();
-  if (store.getState().phase !== 'ready')
+  if (store.getState().phase !== 'ready') {
     throw new Error('The data did not open');
+  }
   return store;
 }

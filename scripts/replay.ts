@@ -23,8 +23,9 @@ async function replay([file]: string[]): Promise<void> {
     console.log(JSON.stringify(observations));
     scenario.steps.forEach((step, index) => {
       const seen = observations[index];
-      if (step.expect === undefined || isDeepStrictEqual(seen, step.expect))
+      if (step.expect === undefined || isDeepStrictEqual(seen, step.expect)) {
         return;
+      }
       console.error(
         `${scenario.name}, step ${index + 1} (${step.do}): expected ${JSON.stringify(step.expect)}, observed ${JSON.stringify(seen)}`,
       );

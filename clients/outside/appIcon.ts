@@ -4,14 +4,14 @@ import { AppState, Platform } from 'react-native';
 import type { Accent } from '../../models/settings';
 
 /** As named in app.json. Blue is the app's own icon. */
-export const ICON_NAMES: Record<Accent, string | null> = {
+const ICON_NAMES: Record<Accent, string | null> = {
   blue: null,
   green: 'Green',
   purple: 'Purple',
   orange: 'Orange',
 };
 
-export type AppIcon = {
+type AppIcon = {
   /** Does nothing if the icon matches, or if the system is not ready for it. */
   match: (accent: Accent) => Promise<void>;
 };

@@ -13,7 +13,7 @@ export type ActivityContent = {
   mayStart: boolean;
 };
 
-export type LiveActivity = {
+type LiveActivity = {
   /** Leaves one activity with the content, or none. Calls must not overlap. */
   show: (content: ActivityContent | null) => Promise<void>;
 };

@@ -47,8 +47,9 @@ it('follows a redirect, and neither keeps nor sends its cookie', async () => {
   const origin = await shop((request, response) => {
     cookies.push(request.headers.cookie);
     response.setHeader('Set-Cookie', 'visitor=1');
-    if (request.url === '/short')
+    if (request.url === '/short') {
       response.writeHead(302, { Location: '/p/shoes' });
+    }
     response.end(page());
   });
   expect(await fetchProduct(`${origin}/short`)).toEqual({

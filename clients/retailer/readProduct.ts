@@ -1,6 +1,7 @@
 import LookupError from './LookupError';
 import choosePrice from './choice/choosePrice';
 import findingsOf from './choice/findingsOf';
+import isBotWall from './choice/isBotWall';
 import { recognisedListings, soleListings } from './choice/ownListings';
 import { subjectOf } from './choice/subject';
 import createPacer from './html/createPacer';
@@ -11,17 +12,9 @@ import type { Candidate } from './choice/choosePrice';
 import type { Subject } from './choice/subject';
 import type { Page } from './html/page';
 import type { AmazonBlock } from './markup/collectAmazon';
-import type { Head } from './markup/collectHead';
 import type { Listing } from './markup/listings';
 import type { Offer } from './markup/offers';
 import type { Product } from '../../models/product';
-
-const WALL_TITLE =
-  /^(just a moment|attention required|access denied|access to this page|pardon our interruption|security check)|robot check|captcha|(are you|you are|you're) (a )?(human|robot)|robot or human/i;
-
-function isBotWall({ asksForCaptcha, title = '' }: Head): boolean {
-  return asksForCaptcha || WALL_TITLE.test(title);
-}
 
 function offersIn(listings: Listing[]): Offer[] {
   return listings.flatMap(({ thing }) => offersOf(thing));

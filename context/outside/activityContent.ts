@@ -53,8 +53,9 @@ function statusText(
       if (stage.endsInBreak) {
         return withOutlook(t('glance.breakAt', { time: time(stage.end) }));
       }
-      if (earnedAt !== null)
+      if (earnedAt !== null) {
         return t('item.earnedBy', { when: time(earnedAt) });
+      }
       return plannedEnd === null
         ? t('status.earningUntilStopped')
         : t('glance.shiftEnds', { time: time(plannedEnd) });

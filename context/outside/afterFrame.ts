@@ -1,4 +1,4 @@
-export type Deferred = {
+type Deferred = {
   /** Any number of requests before the next frame lead to one run. */
   request: () => void;
   /** Runs at once, if a request is waiting. */

@@ -7,13 +7,13 @@ z.config(z.locales.en());
 
 /** Intl tells a name that it does not take only by throwing. */
 function intlName(
-  use: (name: string) => unknown,
+  probe: (name: string) => unknown,
   message: string,
 ): z.ZodMiniString {
   return z.string().check(
     z.refine(name => {
       try {
-        return Boolean(use(name));
+        return Boolean(probe(name));
       } catch {
         return false;
       }

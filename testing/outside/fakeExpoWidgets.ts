@@ -52,8 +52,9 @@ function instanceOf(id) {
     update: async (props, staleDate) => {
       await Promise.resolve();
       const activity = find();
-      if (!activity.hasEnded)
+      if (!activity.hasEnded) {
         Object.assign(activity, contentOf(props, staleDate));
+      }
     },
     end: async policy => {
       await Promise.resolve();

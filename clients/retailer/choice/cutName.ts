@@ -13,8 +13,9 @@ export default function cutName(name: string): string {
   while (
     end > 0 &&
     (CONTINUES.test(name.slice(end)) || name[end - 1] === '\u200d')
-  )
+  ) {
     end -= 1;
+  }
   const halfFlag =
     (FLAG_LETTERS.exec(name.slice(0, end))?.[0].length ?? 0) % FLAG_LENGTH;
   return name.slice(0, end - halfFlag).trimEnd();

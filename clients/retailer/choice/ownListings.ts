@@ -18,7 +18,6 @@ type Fit = {
 };
 
 const SURE_COVERAGE = 0.8;
-
 const SURE_LIKENESS = 0.7;
 const LIKELY_LIKENESS = 0.5;
 
@@ -89,8 +88,9 @@ export function recognisedListings(
   const names = new Set(best.map(fit => fit.listing.name));
   const prices = new Set(best.map(fit => pricesOf(fit.listing)));
   // Different products that fit equally well make a category page.
-  if (names.size > 1 && prices.size > 1 && !best.every(fit => fit.linksHere))
+  if (names.size > 1 && prices.size > 1 && !best.every(fit => fit.linksHere)) {
     return [];
+  }
 
   // A review widget often repeats the product without its price.
   const isUnpriced = prices.size === 1 && prices.has('');

@@ -57,8 +57,9 @@ function toMoney(readings: string[], currency: string | null): Money[] {
 /** Gives nothing for zero or for text that is not one price; a range's start. */
 export default function readMoney(offer: Offer, host: string): Money[] {
   const stated = statedCurrency(plainText(offer.currency ?? ''), host);
-  if (typeof offer.price === 'number')
+  if (typeof offer.price === 'number') {
     return toMoney([String(offer.price)], stated);
+  }
 
   const text = plainText(offer.price)
     .normalize('NFKC')

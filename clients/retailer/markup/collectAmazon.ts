@@ -36,8 +36,9 @@ function rankOf(element: Element): number {
   const { id, class: classes = '' } = element.attributes;
   if (id === 'price' && classes.includes('a-color-price')) return BOOK_RANK;
   if (id && PRICE_IDS.includes(id)) return PRICE_IDS.indexOf(id);
-  if (!classes.includes('a-price') || !/(^|\s)a-price(\s|$)/.test(classes))
+  if (!classes.includes('a-price') || !/(^|\s)a-price(\s|$)/.test(classes)) {
     return -1;
+  }
   if (!isUnderId(element, PRICE_BLOCK)) return -1;
   if (/priceToPay/i.test(classes)) return TO_PAY_RANK;
   // Unit and list prices are set as plain text.
@@ -86,8 +87,9 @@ export default function collectAmazon(): Collector<AmazonBlock> {
         const part = /a-offscreen|a-price-(whole|fraction|symbol)/.exec(
           classes ?? '',
         )?.[0];
-        if (part && !own.has(part))
+        if (part && !own.has(part)) {
           askText(text => own.set(part, plainText(text)));
+        }
       } else if (id === 'productTitle' || id === 'ebooksProductTitle') {
         askText(text => {
           found.name ??= plainText(text);

@@ -23,8 +23,9 @@ export default function collectHead(): Collector<Head> {
           ?.trim()
           .toLowerCase();
         const content = attributeOf(element, 'content');
-        if (name && content && !found.meta.has(name))
+        if (name && content && !found.meta.has(name)) {
           found.meta.set(name, content);
+        }
       } else if (tag === 'title') {
         if (closest(element, each => each.tag === 'svg')) return;
         askText(text => {

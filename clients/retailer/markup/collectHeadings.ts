@@ -35,8 +35,9 @@ export default function collectHeadings(): Collector<Heading[]> {
       }
 
       const tags = found[found.length - 1]?.priceTags;
-      if (!tags || tags.length >= MAX_PRICE_TAGS || !mayShowPrice(element))
+      if (!tags || tags.length >= MAX_PRICE_TAGS || !mayShowPrice(element)) {
         return;
+      }
       const firstInner = tags.length;
       askText(markup => {
         // A wrapper's own price is what its struck parts leave.
@@ -48,8 +49,9 @@ export default function collectHeadings(): Collector<Heading[]> {
             plainText(markup),
           );
         const isTag = text.length <= MAX_TAG_LENGTH && /\d/.test(text);
-        if (isTag && !isAside(element))
+        if (isTag && !isAside(element)) {
           tags.push({ text, isStruck: isStruck(element) });
+        }
       });
     },
   };

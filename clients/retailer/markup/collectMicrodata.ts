@@ -67,8 +67,9 @@ export default function collectMicrodata(): Collector<Thing[]> {
     askText: AskText,
   ): void {
     const isPrice = PRICE.test(name);
-    if (!isPrice && !LINK.test(name) && !TERM.test(name) && !LABEL.test(name))
+    if (!isPrice && !LINK.test(name) && !TERM.test(name) && !LABEL.test(name)) {
       return;
+    }
     const scope = ownerOf(element);
     const owner =
       !scope || (isPrice && isOfType(scope, 'page')) ? loose : scope;
@@ -78,8 +79,9 @@ export default function collectMicrodata(): Collector<Thing[]> {
 
     const value = statedValue(element, name);
     if (value) addValue(owner, name, value);
-    else if (!LINK.test(name))
+    else if (!LINK.test(name)) {
       askText(text => addValue(owner, name, text.trim()));
+    }
   }
 
   return {

@@ -80,8 +80,9 @@ export function listingsIn(roots: Thing[]): Listing[] {
       'isrelatedto',
       'issimilarto',
     )) {
-      if (part.properties !== thing.properties)
+      if (part.properties !== thing.properties) {
         listings.delete(part.properties);
+      }
     }
   }
   return [...listings.values()];

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { termOf, textsOf, thingsOf, valuesOf } from './thing';
 import type { Thing, Value } from './thing';
 
@@ -17,11 +18,10 @@ export type Offer = {
   variant?: Thing;
 };
 
-type Terms = Omit<Offer, 'price'>;
+type SaleTerms = Omit<Offer, 'price'>;
 
 const MAX_DEPTH = 4;
 const MAX_OFFERS = 250;
-const DAY_MS = 86_400_000;
 
 const USED = /used|refurbished|damaged/i;
 const SOLD_OUT = /^(outofstock|soldout|discontinued)$/;
@@ -46,12 +46,13 @@ function isOutOfDate(thing: Thing): boolean {
   const [end = ''] = textsOf(thing, 'pricevaliduntil', 'validthrough');
   // An end date holds through that day.
   return (
-    Date.parse(start) > Date.now() || Date.parse(end) + DAY_MS < Date.now()
+    Date.parse(start) > Date.now() ||
+    Date.parse(end) + millisecondsInDay < Date.now()
   );
 }
 
 /** What the item says, over what the items around it said. */
-function termsOf(thing: Thing, outer: Terms): Terms {
+function saleTermsOf(thing: Thing, outer: SaleTerms): SaleTerms {
   const [condition] = textsOf(thing, 'itemcondition');
   const [availability] = textsOf(thing, 'availability');
   return {
@@ -88,7 +89,7 @@ function isRunningSale(thing: Thing): boolean {
 }
 
 /** Some shop systems put an amount object where the number belongs. */
-function toOffers(value: Value, terms: Terms): Offer[] {
+function toOffers(value: Value, terms: SaleTerms): Offer[] {
   if (typeof value !== 'object') {
     return /[1-9١-٩۱-۹１-９]/.test(String(value))
       ? [{ ...terms, price: value }]
@@ -97,13 +98,17 @@ function toOffers(value: Value, terms: Terms): Offer[] {
   const amount = thingsOf(value, 'sales')[0] ?? value;
   return valuesOf(amount, 'value', 'amount', 'price')
     .filter(price => typeof price !== 'object')
-    .flatMap(price => toOffers(price, termsOf(amount, terms)));
+    .flatMap(price => toOffers(price, saleTermsOf(amount, terms)));
 }
 
 /** The most specific prices stated in or under a product or an offer. */
-export function offersOf(thing: Thing, outer: Terms = {}, depth = 0): Offer[] {
+export function offersOf(
+  thing: Thing,
+  outer: SaleTerms = {},
+  depth = 0,
+): Offer[] {
   if (depth > MAX_DEPTH) return [];
-  const terms = termsOf(thing, outer);
+  const terms = saleTermsOf(thing, outer);
   const under = (things: Thing[]): Offer[] =>
     things
       .slice(0, MAX_OFFERS)

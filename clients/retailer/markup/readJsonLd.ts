@@ -2,7 +2,6 @@ import parseLooseJson from './parseLooseJson';
 import { addValue, termOf } from './thing';
 import type { Thing, Value } from './thing';
 import type { Pace } from '../html/createPacer';
-import type { Collector } from '../html/walkPage';
 
 const MAX_DEPTH = 12;
 
@@ -16,22 +15,6 @@ const SKIPPED = new Set([
   'reviews',
   'shippingdetails',
 ]);
-
-/** Gathers the blocks' source, to be parsed once the page is walked. */
-export function collectJsonLd(): Collector<string[]> {
-  const found: string[] = [];
-  return {
-    found,
-    visit({ tag, attributes }, askText) {
-      if (
-        tag === 'script' &&
-        /ld(\+|&#?\w+;)json/i.test(attributes.type ?? '')
-      ) {
-        askText(source => found.push(source));
-      }
-    },
-  };
-}
 
 function toValues(json: unknown, all: Thing[], depth: number): Value[] {
   if (typeof json === 'string' || typeof json === 'number') return [json];
@@ -74,7 +57,7 @@ function resolveReferences(all: Thing[]): void {
 }
 
 /** The top-level items of all the blocks. */
-export async function readJsonLd(
+export default async function readJsonLd(
   blocks: string[],
   pace: Pace,
 ): Promise<Thing[]> {
