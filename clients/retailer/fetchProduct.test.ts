@@ -47,8 +47,9 @@ it('follows a redirect, and neither keeps nor sends its cookie', async () => {
   const origin = await shop((request, response) => {
     cookies.push(request.headers.cookie);
     response.setHeader('Set-Cookie', 'visitor=1');
-    if (request.url === '/short')
+    if (request.url === '/short') {
       response.writeHead(302, { Location: '/p/shoes' });
+    }
     response.end(page());
   });
   expect(await fetchProduct(`${origin}/short`)).toEqual({
@@ -81,6 +82,13 @@ it.each([
     'its header, over a stale tag',
     'text/html; charset=utf-8',
     '<meta charset="latin1">',
+    'Caf\xc3\xa9',
+    'Café',
+  ],
+  [
+    'a byte order mark, over its header',
+    'text/html; charset=ISO-8859-1',
+    '\xef\xbb\xbf',
     'Caf\xc3\xa9',
     'Café',
   ],
