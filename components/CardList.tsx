@@ -17,6 +17,9 @@ const styles = StyleSheet.create({
   gap: { height: 8 },
 });
 
+// About two rows beyond each edge.
+const DRAW_DISTANCE = 200;
+
 // Keeping rows in place would scroll a new prompt above them out of sight.
 const STAY_AT_OFFSET = { disabled: true };
 
@@ -37,6 +40,7 @@ export default function CardList<Row extends { id: string }>({
     <FlashList
       data={rows}
       renderItem={renderRow}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={keyOf}
       ItemSeparatorComponent={RowGap}
       contentContainerStyle={layout.content}

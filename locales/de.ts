@@ -256,12 +256,13 @@ const de: Catalogue = {
     newer:
       'Die Daten stammen aus einer neueren Version der App. Aktualisiere die App, um sie zu öffnen.',
     unreadable: 'Der Speicher des Geräts war nicht lesbar.',
-    kept: 'Nichts wurde überschrieben, und das Original bleibt in jedem Fall erhalten.',
+    kept: 'Nichts wurde überschrieben. Was vom Original lesbar ist, bleibt in jedem Fall erhalten.',
     lastGood:
       'Die letzte intakte Kopie hat {{items}} auf der Wunschliste und {{history}} im Verlauf.',
     noCopy: 'Es gibt keine andere Kopie, die sich öffnen lässt.',
     freshTitle: 'Ohne Daten neu anfangen?',
-    freshBody: 'Die unlesbaren Daten werden auf diesem Gerät beiseitegelegt.',
+    freshBody:
+      'Was von den alten Daten lesbar ist, wird auf diesem Gerät beiseitegelegt.',
     crashTitle: 'Etwas ist schiefgelaufen',
     crashBody: 'Deine Daten sind sicher, und ein laufender Timer zählt weiter.',
     otherTabTitle: 'In einem anderen Tab geöffnet',

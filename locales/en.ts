@@ -248,12 +248,12 @@ const en = {
     newer:
       'The data was saved by a newer version of this app. Update the app to open it.',
     unreadable: 'The device’s storage couldn’t be read.',
-    kept: 'Nothing has been overwritten, and the original is kept whatever you choose.',
+    kept: 'Nothing has been overwritten. Whatever you choose, all that can be read of the original is kept.',
     lastGood:
       'The last good copy has {{items}} on the wish list and {{history}} in History.',
     noCopy: 'There is no other copy that opens.',
     freshTitle: 'Start with no data?',
-    freshBody: 'The data that didn’t open is set aside on this device.',
+    freshBody: 'What can be read of the old data is set aside on this device.',
     crashTitle: 'Something went wrong',
     crashBody: 'Your data is safe, and a running timer keeps counting.',
     otherTabTitle: 'Open in another tab',

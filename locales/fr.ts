@@ -260,12 +260,13 @@ const fr: Catalogue = {
     newer:
       'Les données viennent d’une version plus récente de l’app. Mettez-la à jour pour les ouvrir.',
     unreadable: 'Le stockage de l’appareil n’a pas pu être lu.',
-    kept: 'Rien n’a été écrasé, et l’original est conservé quel que soit votre choix.',
+    kept: 'Rien n’a été écrasé. Quel que soit votre choix, tout ce qui est lisible de l’original est conservé.',
     lastGood:
       'La dernière copie saine en compte {{items}} dans les envies et {{history}} dans l’historique.',
     noCopy: 'Aucune autre copie ne peut être ouverte.',
     freshTitle: 'Repartir sans données\u00a0?',
-    freshBody: 'Les données illisibles sont mises de côté sur cet appareil.',
+    freshBody:
+      'Ce qui est lisible des anciennes données est mis de côté sur cet appareil.',
     crashTitle: 'Un problème est survenu',
     crashBody:
       'Vos données sont intactes, et un chrono lancé continue de compter.',

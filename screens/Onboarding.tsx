@@ -12,7 +12,8 @@ import { payDraftOf, readPayDraft } from '../data/forms/payForm';
 import { readScheduleDraft, scheduleDraftOf } from '../data/forms/scheduleForm';
 import { STARTER_PROFILE } from '../models/profile';
 import { type } from '../styles/shared';
-import useStackOptions from './useStackOptions';
+import renderScene from './navigation/renderScene';
+import useStackOptions from './navigation/useStackOptions';
 import type { PayDraft } from '../data/forms/payForm';
 import type { Pay } from '../models/profile';
 
@@ -42,7 +43,7 @@ export default function Onboarding(): ReactNode {
   };
 
   return (
-    <Steps.Navigator screenOptions={options}>
+    <Steps.Navigator screenOptions={options} screenLayout={renderScene}>
       <Steps.Screen name="PayStep">
         {({ navigation }) => (
           <FormPage

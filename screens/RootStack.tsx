@@ -12,7 +12,8 @@ import ItemEditor from './item/ItemEditor';
 import SessionEditor from './item/SessionEditor';
 import PayEditor from './settings/PayEditor';
 import ScheduleEditor from './settings/ScheduleEditor';
-import useStackOptions from './useStackOptions';
+import renderScene from './navigation/renderScene';
+import useStackOptions from './navigation/useStackOptions';
 import type { Routes } from '../models/routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -32,7 +33,7 @@ export default function RootStack(): ReactNode {
   const options = useStackOptions();
   return (
     <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={options}>
+      <Stack.Navigator screenOptions={options} screenLayout={renderScene}>
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

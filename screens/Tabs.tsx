@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ReactNode } from 'react';
@@ -8,10 +9,13 @@ import { useWords } from '../context/useWords';
 import { COLORS, FONTS, LARGE_TEXT_SCALE } from '../styles/theme';
 import History from './History';
 import WishList from './WishList';
+import renderScene from './navigation/renderScene';
 import SettingsOverview from './settings/SettingsOverview';
 import type { IconName } from '../components/Icon';
 
 const Tab = createBottomTabNavigator();
+
+const PRELOAD_AFTER_MILLISECONDS = 500;
 
 const styles = StyleSheet.create({
   label: { fontFamily: FONTS.medium, fontSize: 12 },
@@ -44,9 +48,20 @@ export default function Tabs(): ReactNode {
   const { t } = useWords();
   const accent = useAccent();
   const { bottom } = useSafeAreaInsets();
+  // The other tabs are drawn once the list is up, so that they open at once.
+  const [lazy, setLazy] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => startTransition(() => setLazy(false)),
+      PRELOAD_AFTER_MILLISECONDS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Tab.Navigator
+      screenLayout={renderScene}
       screenOptions={{
+        lazy,
         headerShown: false,
         tabBarActiveTintColor: accent,
         tabBarInactiveTintColor: COLORS.muted,

@@ -6,12 +6,11 @@ import { removeItem } from '../../context/itemCommands';
 import { useWords } from '../../context/useWords';
 import { isInOwnCurrency } from '../../data/ledger';
 import { percentEarned, secondsEarned } from '../../data/progress';
-import { describeOutlook } from '../../locales/describe';
 import { layout, type } from '../../styles/shared';
 import Ring from '../hero/Ring';
 import ItemRow from './ItemRow';
+import Outlook from './Outlook';
 import SwipeToDelete from './SwipeToDelete';
-import useForecast from './useForecast';
 import type { Item } from '../../models/item';
 
 type ItemCardProps = { item: Item };
@@ -29,17 +28,6 @@ function PercentRing({ item }: ItemCardProps): ReactNode {
         {format.percent(percent)}
       </Text>
     </Ring>
-  );
-}
-
-function Outlook({ item }: ItemCardProps): ReactNode {
-  const words = useWords();
-  const { forecast, profile, moment } = useForecast(item);
-  if (forecast === null) return null;
-  return (
-    <Text style={[type.note, layout.shrink]}>
-      {describeOutlook(words, item.neededSeconds, forecast, profile, moment)}
-    </Text>
   );
 }
 

@@ -1,7 +1,8 @@
 import { Text, View } from 'react-native';
 import type { ReactNode } from 'react';
-import { useApp } from '../../context/appStore';
+import { useApp, useMinuteMoment } from '../../context/appStore';
 import { useWords } from '../../context/useWords';
+import { forecastItem } from '../../data/forecast';
 import { isInOwnCurrency } from '../../data/ledger';
 import { amountEarned, secondsLeft } from '../../data/progress';
 import { describeShifts, describeWhen } from '../../locales/describe';
@@ -12,7 +13,6 @@ import StatTile from '../StatTile';
 import Hero from '../hero/Hero';
 import StatusLine from '../timer/StatusLine';
 import useSecondsEarned from '../timer/useSecondsEarned';
-import useForecast from './useForecast';
 import type { Item } from '../../models/item';
 
 type ProgressCardProps = { item: Item };
@@ -42,7 +42,10 @@ function TickingTiles({ item }: ProgressCardProps): ReactNode {
 export default function ProgressCard({ item }: ProgressCardProps): ReactNode {
   const words = useWords();
   const { t, format } = words;
-  const { forecast, profile, moment } = useForecast(item);
+  const ledger = useApp(state => state.ledger);
+  const moment = useMinuteMoment();
+  const { profile } = ledger;
+  const forecast = forecastItem(ledger, item, moment);
   const hours = format.hours(item.neededSeconds);
   if (!isInOwnCurrency(item, profile)) {
     const price = format.money(item.price, item.currency);

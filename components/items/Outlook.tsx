@@ -1,0 +1,39 @@
+import { useDeferredValue, useMemo } from 'react';
+import { Text } from 'react-native';
+import type { ReactNode } from 'react';
+import { useApp, useMinuteMoment } from '../../context/appStore';
+import { useWords } from '../../context/useWords';
+import { forecastItem } from '../../data/forecast';
+import { describeOutlook } from '../../locales/describe';
+import { layout, type } from '../../styles/shared';
+import type { Item } from '../../models/item';
+
+type OutlookProps = { item: Item };
+
+export default function Outlook({ item }: OutlookProps): ReactNode {
+  const words = useWords();
+  const ledger = useApp(state => state.ledger);
+  const moment = useMinuteMoment();
+  const current = useMemo(
+    () => ({ item, ledger, moment }),
+    [item, ledger, moment],
+  );
+  // Each card has a forecast to redo after a tap, which need not wait for them.
+  const shown = useDeferredValue(current);
+  return useMemo(() => {
+    const forecast = forecastItem(shown.ledger, shown.item, shown.moment);
+    if (forecast === null) return null;
+    const { neededSeconds } = shown.item;
+    return (
+      <Text style={[type.note, layout.shrink]}>
+        {describeOutlook(
+          words,
+          neededSeconds,
+          forecast,
+          shown.ledger.profile,
+          shown.moment,
+        )}
+      </Text>
+    );
+  }, [words, shown]);
+}
