@@ -13,14 +13,9 @@ const transformed = [
 
 const shared = {
   preset: 'jest-expo',
-  resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['**/*.test.ts?(x)'],
   modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android)/'],
-  transformIgnorePatterns: [
-    `/node_modules/(?!(${transformed.join('|')}))`,
-    '/node_modules/react-native-reanimated/plugin/',
-    '/node_modules/@react-native/babel-preset/',
-  ],
+  transformIgnorePatterns: [`/node_modules/(?!(${transformed.join('|')}))`],
   setupFiles: ['<rootDir>/testing/nativeMocks.ts'],
 };
 

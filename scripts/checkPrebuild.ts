@@ -30,6 +30,9 @@ const USED_PERMISSIONS = [
 /** Asked for by expo-secure-store's androidx.biometric, which Gradle fetches. */
 const MAVEN_PERMISSIONS = ['USE_BIOMETRIC', 'USE_FINGERPRINT'];
 
+/** On Android these would bring in Glance and Compose for nothing. */
+const WIDGET_MODULES = ['@expo/ui', 'expo-widgets'];
+
 const project = fs.mkdtempSync(path.join(os.tmpdir(), 'prebuild-'));
 
 function read(file: string): string {
@@ -94,6 +97,20 @@ function androidPermissions(): string[] {
   return [...new Set([...tags.map(({ name }) => name), ...MAVEN_PERMISSIONS])]
     .filter(name => !tags.some(tag => tag.name === name && tag.isRemoved))
     .sort();
+}
+
+/** The Expo modules that CocoaPods or Gradle would build into the app. */
+function linkedModules(platform: 'apple' | 'android'): string[] {
+  const cli = path.join(ROOT, 'node_modules/expo/bin/autolinking');
+  const output = execFileSync(
+    process.execPath,
+    [cli, 'resolve', '--platform', platform, '--json'],
+    { cwd: ROOT, encoding: 'utf8' },
+  );
+  const { modules } = JSON.parse(output) as {
+    modules: { packageName: string }[];
+  };
+  return modules.map(({ packageName }) => packageName);
 }
 
 /** Blue is the app's own icon, and has no name. */
@@ -193,6 +210,22 @@ const CHECKS: Record<string, () => void> = {
     ),
   'Android: no permission that the app does not use': () =>
     assert.deepEqual(androidPermissions(), USED_PERMISSIONS),
+  'Both: the widget modules are linked on iOS only': () => {
+    const linkedOn = (platform: 'apple' | 'android'): string[] =>
+      linkedModules(platform).filter(name => WIDGET_MODULES.includes(name));
+    assert.deepEqual(linkedOn('apple').sort(), WIDGET_MODULES);
+    assert.deepEqual(linkedOn('android'), []);
+  },
+  'Both: system controls stay light in dark mode': () => {
+    holds(
+      readXml(`${APP}/Info.plist`),
+      '<key>UIUserInterfaceStyle</key><string>Light</string>',
+    );
+    holds(
+      read(`${ANDROID}/res/values/strings.xml`),
+      '"expo_system_ui_user_interface_style" translatable="false">light<',
+    );
+  },
   'Both: the link scheme and the three languages': () => {
     const { scheme } = appConfig.expo;
     const tags = LANGUAGES.map(language => `<string>${language}</string>`);

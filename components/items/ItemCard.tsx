@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable from 'react-native-gesture-handler/Swipeable';
 import type { ReactNode } from 'react';
 import { useApp, useMinuteMoment } from '../../context/appStore';
 import { removeItem } from '../../context/itemCommands';
