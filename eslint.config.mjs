@@ -50,6 +50,7 @@ export default [
         'WithStatement',
       ],
       '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
+      curly: ['error', 'multi-line'],
       'react/react-in-jsx-scope': 'off',
       'react/require-default-props': 'off',
     },

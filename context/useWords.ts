@@ -12,13 +12,18 @@ export const useWords = create<Words>(() =>
 /** The user may have changed the phone's language or clock while away. */
 export function followDeviceLocale(): void {
   const device = readDeviceLocale();
-  if (JSON.stringify(device) === JSON.stringify(useWords.getState().device))
+  if (JSON.stringify(device) === JSON.stringify(useWords.getState().device)) {
     return;
+  }
   useWords.setState(createWords(appStore.getState().settings, device));
 }
 
 appStore.subscribe(({ settings }, { settings: before }) => {
-  if (settings.language === before.language && settings.voice === before.voice)
+  if (
+    settings.language === before.language &&
+    settings.voice === before.voice
+  ) {
     return;
+  }
   useWords.setState(createWords(settings, useWords.getState().device));
 });

@@ -118,8 +118,9 @@ export default function createFormatter({
       showDate(dayOf(instant, zone), dayOf(now, zone)),
     percent: value => numbers({ style: 'percent' }).format(value / 100),
     money: (amount, currency, decimals) => {
-      if (!isCurrency(currency))
+      if (!isCurrency(currency)) {
         return `${number(Number(amount), 3)} ${currency}`;
+      }
       const usual = CURRENCIES[currency].decimals;
       return numbers({
         style: 'currency',

@@ -50,8 +50,9 @@ export function timerStatus(
   moment: Moment,
 ): TimerStatus {
   const { profile, running, questioned } = ledger;
-  if (running?.itemId === item.id)
+  if (running?.itemId === item.id) {
     return runningStatus(ledger, running, moment);
+  }
   if (!isInOwnCurrency(item, profile)) return { kind: 'otherCurrency' };
   if (isEarned(item, profile)) return { kind: 'earned' };
   if (questioned?.itemId === item.id) return { kind: 'awaitingAnswer' };

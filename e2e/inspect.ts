@@ -41,8 +41,9 @@ export function cutOrBrokenText() {
           left < 0 ||
           right > Math.min(window.innerWidth, frame.right + 1) ||
           bottom > frame.bottom + 4
-        )
+        ) {
           faults.push(`"${word}" is cut off`);
+        }
       }
     }
   }

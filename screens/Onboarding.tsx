@@ -38,8 +38,9 @@ export default function Onboarding(): ReactNode {
   const payReading = readPayDraft(payDraft, device.decimalMark);
   const schedule = readScheduleDraft(scheduleDraft);
   const finish = (pay: Pay): void => {
-    if (schedule.ok)
+    if (schedule.ok) {
       appStore.getState().onboard({ ...pay, ...schedule.value, autoTrack });
+    }
   };
 
   return (
@@ -50,8 +51,9 @@ export default function Onboarding(): ReactNode {
             title={t('pay.title')}
             submitLabel={cta('next')}
             onSubmit={() => {
-              if (payReading.ok)
+              if (payReading.ok) {
                 navigation.navigate('ScheduleStep', { pay: payReading.value });
+              }
             }}
           >
             <Text style={type.body}>{t('onboarding.payIntro')}</Text>

@@ -27,11 +27,11 @@ export default function WishList(): ReactNode {
   const active = useApp(state => activeItem(state.ledger));
   const add = (): void => {
     const state = appStore.getState();
-    if (canAddItem(state.ledger, selectPremium(state)))
+    if (canAddItem(state.ledger, selectPremium(state))) {
       navigation.navigate('ItemEditor');
-    else navigation.navigate('Paywall');
+    } else navigation.navigate('Paywall');
   };
-  if (!active)
+  if (!active) {
     return (
       <Page title={t('tabs.wishList')}>
         <EmptyCard
@@ -44,6 +44,7 @@ export default function WishList(): ReactNode {
         <LongSessionPrompt />
       </Page>
     );
+  }
   return (
     <Page
       hasOwnScroll

@@ -21,8 +21,9 @@ export default function CostPreview({
   const { t, format } = words;
   const ledger = useApp(state => state.ledger);
   const moment = useMinuteMoment();
-  if (price === null)
+  if (price === null) {
     return <LeadCard label={t('item.cost')} note={t('item.costHint')} />;
+  }
   const seconds = secondsNeeded(price, ledger.profile);
   const forecast = forecastCost(ledger, seconds, edited, moment);
   return (

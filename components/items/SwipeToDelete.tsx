@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable from 'react-native-gesture-handler/Swipeable';
 import type { ReactNode } from 'react';
 import { useWords } from '../../context/useWords';
 import { layout } from '../../styles/shared';
@@ -44,10 +44,10 @@ export default function SwipeToDelete({
   // A mouse swipe also ends in a press.
   const isSwiping = useRef(false);
   return (
-    <ReanimatedSwipeable
+    <Swipeable
       renderRightActions={renderBin}
       rightThreshold={DISTANCE}
-      onSwipeableOpen={onDelete}
+      onSwipeableWillOpen={onDelete}
       onSwipeableOpenStartDrag={() => {
         isSwiping.current = true;
       }}
@@ -66,6 +66,6 @@ export default function SwipeToDelete({
       >
         {children}
       </Pressable>
-    </ReanimatedSwipeable>
+    </Swipeable>
   );
 }

@@ -1,8 +1,8 @@
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ReactNode } from 'react';
 import type { ToastConfigParams } from 'react-native-toast-message';
+import useReducedMotion from '../../context/useReducedMotion';
 import ToastCard from './ToastCard';
 
 // Clear of the tab bar and of a page's footer.

@@ -55,7 +55,7 @@ export default function ActiveItemCard({
       <TimerButtons item={item} look="light" />
     </View>
   );
-  if (isRunnable)
+  if (isRunnable) {
     return (
       <LeadCard label={item.name} figure={<Countdown item={item} />}>
         <ProgressBar item={item} />
@@ -63,6 +63,7 @@ export default function ActiveItemCard({
         {buttons}
       </LeadCard>
     );
+  }
   const isEarned = item.state === 'earned';
   const hours = format.hours(item.neededSeconds);
   return (

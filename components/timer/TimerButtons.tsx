@@ -23,7 +23,7 @@ export default function TimerButtons({
   const resumes = useApp(
     ({ ledger, moment }) => resumableShift(ledger, moment) !== undefined,
   );
-  if (!isInOwnCurrency(item, profile))
+  if (!isInOwnCurrency(item, profile)) {
     return (
       <Button
         look={look}
@@ -31,7 +31,8 @@ export default function TimerButtons({
         onPress={() => navigation.navigate('ItemEditor', { id: item.id })}
       />
     );
-  if (item.state === 'earned')
+  }
+  if (item.state === 'earned') {
     return (
       <Pair fitsText>
         <Button
@@ -46,6 +47,7 @@ export default function TimerButtons({
         />
       </Pair>
     );
+  }
   const isRunning = item.state === 'earning';
   const startLabel = cta(resumes ? 'resume' : 'start');
   return (
@@ -53,8 +55,9 @@ export default function TimerButtons({
       look={look}
       label={isRunning ? cta('stop') : startLabel}
       onPress={() => {
-        if (actAndTell(isRunning ? stopTimer() : startTimer(item.id)))
+        if (actAndTell(isRunning ? stopTimer() : startTimer(item.id))) {
           feelTap();
+        }
       }}
     />
   );

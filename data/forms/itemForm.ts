@@ -53,8 +53,9 @@ export function readDraftPrice(
   context: ItemFormContext,
 ): Outcome<Price, FieldProblem> {
   const { currency, mark, stored } = context;
-  if (draft.currency !== currency)
+  if (draft.currency !== currency) {
     return refuse({ cause: 'priceElsewhere', currency });
+  }
   if (stored && draft.price === itemDraftOf(context).price) {
     return accept({ price: stored.price, currency: stored.currency });
   }
