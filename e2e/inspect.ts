@@ -25,7 +25,7 @@ export function cutOrBrokenText() {
   const range = document.createRange();
   while (texts.nextNode()) {
     const node = texts.currentNode;
-    const block = node.parentElement.closest('[dir=auto]');
+    const block = node.parentElement.closest('[dir=auto]:not([aria-hidden])');
     // The user's own names may be of any length, and are clamped or wrapped.
     if (block?.checkVisibility() && !/Siebträger/.test(node.data)) {
       const frame = block.getBoundingClientRect();
