@@ -15,6 +15,6 @@ export function buyItem({ id, name }: Item): void {
 
 export function skipItem({ id, name, neededSeconds }: Item): void {
   const { t, format } = useWords.getState();
-  const hours = format.hours(neededSeconds);
+  const hours = format.hoursInText(neededSeconds);
   actAndTell(decideItem(id, 'skipped'), t('toasts.skipped', { name, hours }));
 }

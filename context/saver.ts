@@ -1,4 +1,4 @@
-export type Saver = {
+type Saver = {
   /** Resolves once the latest state is stored, or has failed to be. */
   request: () => Promise<void>;
   idle: () => Promise<void>;

@@ -4,7 +4,7 @@ import { appStore } from './appStore';
 import { useWords } from './useWords';
 import type { Action } from '../data/ledger';
 
-export type ToastKind = 'info' | 'error' | 'undo';
+type ToastKind = 'info' | 'error' | 'undo';
 
 const VISIBLE_MILLISECONDS: Record<ToastKind, number> = {
   info: 3000,

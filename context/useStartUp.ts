@@ -11,7 +11,7 @@ import { FONTS } from '../styles/theme';
 import { appStore, useApp } from './appStore';
 import runWhileOpen from './runWhileOpen';
 
-export type StartUp = {
+type StartUp = {
   stage: 'loading' | 'ready' | 'blocked' | 'otherTab';
   /** Loads again from storage. */
   restart: () => void;

@@ -11,7 +11,7 @@ import type { Instant, Moment, Zone } from '../models/time';
 import type { DecimalMark } from './typedAmount';
 import type { Day } from './wallClock';
 
-export type FormatOptions = {
+type FormatOptions = {
   /** For dates, whose names have to be in the app's language. */
   dateLocale: string;
   numberLocale: string;
@@ -29,6 +29,8 @@ export type Formatter = {
   ) => string;
   /** To the nearest minute: "10 h 24 m". */
   hours: (seconds: number) => string;
+  /** The same within a sentence, where a line must not end inside it. */
+  hoursInText: (seconds: number) => string;
   /** To the second, for sessions: "7 h 29 m 40 s". */
   exactHours: (seconds: number) => string;
   /** A ticking figure: "10:23:59". */
@@ -38,8 +40,8 @@ export type Formatter = {
   weekday: (weekday: number) => string;
   /** A picked day: "Tue 12 Jan". */
   date: (day: Day) => string;
-  /** The date alone: "12 Jan". */
-  dateOf: (instant: Instant, moment: Moment) => string;
+  /** "12 Jan" or "Tue 12 Jan", and the year if that is far off. */
+  dateOf: (instant: Instant, moment: Moment, weekday?: 'short') => string;
   /** With a weekday when near, and with the date when that would mislead. */
   dayAndTime: (instant: Instant, moment: Moment) => string;
 };
@@ -111,11 +113,12 @@ export default function createFormatter({
   return {
     number,
     hours,
+    hoursInText: seconds => hours(seconds).replaceAll(' ', '\u00a0'),
     timeOfDay,
     time,
     date: day => showDate(day, day, 'short'),
-    dateOf: (instant, { now, zone }) =>
-      showDate(dayOf(instant, zone), dayOf(now, zone)),
+    dateOf: (instant, { now, zone }, weekday) =>
+      showDate(dayOf(instant, zone), dayOf(now, zone), weekday),
     percent: value => numbers({ style: 'percent' }).format(value / 100),
     money: (amount, currency, decimals) => {
       if (!isCurrency(currency)) {

@@ -2,7 +2,7 @@ import { MAX_LINK_LENGTH } from '../models/item';
 import { accept, refuse } from '../models/outcome';
 import type { Outcome } from '../models/outcome';
 
-export type LinkProblem = 'empty' | 'notWeb' | 'notALink' | 'tooLong';
+type LinkProblem = 'empty' | 'notWeb' | 'notALink' | 'tooLong';
 
 /** Anything longer is a pasted document, not a shared link. */
 const MAX_TEXT_LENGTH = 8 * MAX_LINK_LENGTH;

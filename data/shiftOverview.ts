@@ -4,7 +4,7 @@ import { clip, contains, merge } from './spans';
 import type { Ledger } from '../models/ledger';
 import type { Moment, Span } from '../models/time';
 
-export type ShiftOverview = {
+type ShiftOverview = {
   shift: Span;
   isCurrent: boolean;
   breaks: Span[];

@@ -5,7 +5,7 @@ import type { Instant, Zone } from '../models/time';
 export type Day = number;
 
 /** What a calendar and a clock on the wall show. */
-export type WallTime = { day: Day; time: string };
+type WallTime = { day: Day; time: string };
 
 const WEEKDAY_OF_DAY_ZERO = 4;
 

@@ -117,6 +117,7 @@ const de: Catalogue = {
     shifts: { one: '{{shifts}} Schicht', other: '{{shifts}} Schichten' },
     underATenth: '< {{shifts}} Schichten',
     earnedBy: 'Verdient bis {{when}}',
+    earnedByIfActive: 'Bis {{when}}, wenn aktiv',
     beyondLimit: 'In über {{years}} Jahren',
     earnedSoFar: 'Bisher verdient',
     ofPrice: 'von {{price}}',

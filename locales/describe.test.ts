@@ -1,6 +1,7 @@
 import zoneNamed from '../data/zone';
 import { at, DAY_WORKER, NIGHT_NURSE, span } from '../testing/week';
 import {
+  describeOutlook,
   describeProblem,
   describeShiftTimes,
   describeSpan,
@@ -77,3 +78,13 @@ test.each(['en', 'fr', 'de'])(
     expect(message).toContain('1,299');
   },
 );
+
+test.each([
+  [at('Tue 11:00'), true, '1.5 shifts · Earned by Tue 11:00'],
+  [at('Tue 11:00'), false, '1.5 shifts · By Tue 11:00 if active'],
+  ['beyondLimit', false, '1.5 shifts · Over 100 years away'],
+  [null, true, '1.5 shifts · Earned'],
+])('the forecast %s, active: %s, reads "%s"', (forecast, isActive, text) => {
+  const cost = { seconds: 12 * 3600, forecast, isActive };
+  expect(describeOutlook(words, cost, DAY_WORKER, moment)).toBe(text);
+});

@@ -1,13 +1,13 @@
 import { costInShifts, FORECAST_LIMIT_YEARS } from '../data/forecast';
+import { netHourlyRate } from '../data/rate';
 import { endsNextDay } from '../data/schedule';
 import { dayOf } from '../data/wallClock';
 import { CURRENCIES } from '../models/currency';
-import { netHourlyRate } from '../data/rate';
 import type { Forecast } from '../data/forecast';
 import type { FieldProblem } from '../data/forms/problem';
 import type { TimerStatus } from '../data/timerStatus';
 import type { Pay, Profile, Schedule } from '../models/profile';
-import type { Moment, Span } from '../models/time';
+import type { Moment, Span, Zone } from '../models/time';
 import type { Words } from './words';
 
 export function describeProblem(
@@ -59,18 +59,27 @@ export function describeShifts(
     : t(`item.shifts.${plural(shifts)}`, { shifts: format.number(shifts, 1) });
 }
 
-/** "1.7 shifts · Earned by Thu 03:27". A null forecast means earned. */
+type Cost = {
+  seconds: number;
+  /** Null once it is earned. */
+  forecast: Forecast | null;
+  /** A forecast assumes that the item is the one being earned. */
+  isActive: boolean;
+};
+
+/** "1.7 shifts · Earned by Thu 03:27". */
 export function describeOutlook(
   words: Words,
-  seconds: number,
-  forecast: Forecast | null,
+  { seconds, forecast, isActive }: Cost,
   schedule: Schedule,
   moment: Moment,
 ): string {
   const shifts = describeShifts(words, seconds, schedule);
   if (forecast === null) return `${shifts} · ${words.t('wishList.earned')}`;
   const when = describeWhen(words, forecast, moment);
-  return `${shifts} · ${forecast === 'beyondLimit' ? when : words.t('item.earnedBy', { when })}`;
+  if (forecast === 'beyondLimit') return `${shifts} · ${when}`;
+  const key = isActive ? 'item.earnedBy' : 'item.earnedByIfActive';
+  return `${shifts} · ${words.t(key, { when })}`;
 }
 
 export function describeRate(
@@ -84,18 +93,25 @@ export function describeRate(
   );
 }
 
-/** "Tue 09:00 → 17:30", naming the end's day only when it is another. */
-export function describeSpan(
+/** Names the end's day only when it is another. */
+function describeEnd(
   { format }: Words,
   { start, end }: Span,
-  moment: Moment,
+  zone: Zone,
 ): string {
-  const { zone } = moment;
-  const endText =
-    dayOf(start, zone) === dayOf(end, zone)
-      ? format.time(end, zone)
-      : format.dayAndTime(end, { now: start, zone });
-  return `${format.dayAndTime(start, moment)} → ${endText}`;
+  return dayOf(start, zone) === dayOf(end, zone)
+    ? format.time(end, zone)
+    : format.dayAndTime(end, { now: start, zone });
+}
+
+/** "22:00 → Wed 06:00". */
+export function describeTimes(words: Words, span: Span, zone: Zone): string {
+  return `${words.format.time(span.start, zone)} → ${describeEnd(words, span, zone)}`;
+}
+
+/** "Tue 22:00 → Wed 06:00". */
+export function describeSpan(words: Words, span: Span, moment: Moment): string {
+  return `${words.format.dayAndTime(span.start, moment)} → ${describeEnd(words, span, moment.zone)}`;
 }
 
 export function weekdaysInOrder({ device }: Words): number[] {

@@ -109,6 +109,7 @@ const en = {
     shifts: { one: '{{shifts}} shift', other: '{{shifts}} shifts' },
     underATenth: '< {{shifts}} shift',
     earnedBy: 'Earned by {{when}}',
+    earnedByIfActive: 'By {{when}} if active',
     beyondLimit: 'Over {{years}} years away',
     earnedSoFar: 'Earned so far',
     ofPrice: 'of {{price}}',

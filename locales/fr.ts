@@ -115,6 +115,7 @@ const fr: Catalogue = {
     shifts: { one: '{{shifts}} journée', other: '{{shifts}} journées' },
     underATenth: '< {{shifts}} journée',
     earnedBy: 'Gagné d’ici {{when}}',
+    earnedByIfActive: 'D’ici {{when}} si actif',
     beyondLimit: 'Dans plus de {{years}} ans',
     earnedSoFar: 'Déjà gagné',
     ofPrice: 'sur {{price}}',

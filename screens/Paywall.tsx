@@ -61,6 +61,17 @@ export default function Paywall(): ReactNode {
       }
       footer={
         <View style={layout.tightStack}>
+          {isWaiting && (
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              color={accent}
+            />
+          )}
+          {result && !isWaiting && result !== 'unlocked' && (
+            <Text role="alert" style={[type.error, layout.centered]}>
+              {t(`premium.${result}`)}
+            </Text>
+          )}
           {products ? (
             <Button
               label={cta('buy')}
@@ -103,16 +114,6 @@ export default function Paywall(): ReactNode {
           />
         ))}
       </View>
-      {isWaiting ? (
-        <ActivityIndicator aria-label={t('common.loading')} color={accent} />
-      ) : (
-        result &&
-        result !== 'unlocked' && (
-          <Text role="alert" style={type.error}>
-            {t(`premium.${result}`)}
-          </Text>
-        )
-      )}
       <Text style={type.note}>{t('premium.noCharge')}</Text>
     </Page>
   );

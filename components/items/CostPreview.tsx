@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useApp, useMinuteMoment } from '../../context/appStore';
 import { useWords } from '../../context/useWords';
 import { forecastCost } from '../../data/forecast';
+import { activeItem } from '../../data/ledger';
 import { secondsNeeded } from '../../data/rate';
 import { describeOutlook } from '../../locales/describe';
 import LeadCard from '../LeadCard';
@@ -26,11 +27,12 @@ export default function CostPreview({
   }
   const seconds = secondsNeeded(price, ledger.profile);
   const forecast = forecastCost(ledger, seconds, edited, moment);
+  const cost = { seconds, forecast, isActive: activeItem(ledger) === edited };
   return (
     <LeadCard
       label={t('item.cost')}
       figure={format.hours(seconds)}
-      note={describeOutlook(words, seconds, forecast, ledger.profile, moment)}
+      note={describeOutlook(words, cost, ledger.profile, moment)}
     />
   );
 }

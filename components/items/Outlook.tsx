@@ -23,16 +23,11 @@ export default function Outlook({ item }: OutlookProps): ReactNode {
   return useMemo(() => {
     const forecast = forecastItem(shown.ledger, shown.item, shown.moment);
     if (forecast === null) return null;
-    const { neededSeconds } = shown.item;
+    const { neededSeconds: seconds, active: isActive } = shown.item;
+    const cost = { seconds, forecast, isActive };
     return (
       <Text style={[type.note, layout.shrink]}>
-        {describeOutlook(
-          words,
-          neededSeconds,
-          forecast,
-          shown.ledger.profile,
-          shown.moment,
-        )}
+        {describeOutlook(words, cost, shown.ledger.profile, shown.moment)}
       </Text>
     );
   }, [words, shown]);

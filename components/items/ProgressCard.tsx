@@ -46,7 +46,6 @@ export default function ProgressCard({ item }: ProgressCardProps): ReactNode {
   const moment = useMinuteMoment();
   const { profile } = ledger;
   const forecast = forecastItem(ledger, item, moment);
-  const hours = format.hours(item.neededSeconds);
   if (!isInOwnCurrency(item, profile)) {
     const price = format.money(item.price, item.currency);
     return (
@@ -65,7 +64,7 @@ export default function ProgressCard({ item }: ProgressCardProps): ReactNode {
       <StatusLine item={item} style={[type.value, layout.centered]} />
       {forecast === null && (
         <Text style={[type.body, layout.centered]}>
-          {t('item.decide', { hours })}
+          {t('item.decide', { hours: format.hoursInText(item.neededSeconds) })}
         </Text>
       )}
       <TickingTiles item={item} />
@@ -73,7 +72,7 @@ export default function ProgressCard({ item }: ProgressCardProps): ReactNode {
         <Pair>
           <StatTile
             label={t('item.cost')}
-            value={hours}
+            value={format.hours(item.neededSeconds)}
             note={describeShifts(words, item.neededSeconds, profile)}
           />
           <StatTile

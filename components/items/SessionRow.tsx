@@ -4,7 +4,7 @@ import { appStore } from '../../context/appStore';
 import { useWords } from '../../context/useWords';
 import { paidSecondsOf } from '../../data/sessions';
 import { spanOf } from '../../data/spans';
-import { describeSpan } from '../../locales/describe';
+import { describeTimes } from '../../locales/describe';
 import LinkRow from '../LinkRow';
 import type { Session } from '../../models/session';
 
@@ -17,6 +17,8 @@ export default function SessionRow({
   const words = useWords();
   const { t, format } = words;
   const navigation = useNavigation();
+  const { moment } = appStore.getState();
+  const times = describeTimes(words, spanOf(session), moment.zone);
   const paid = paidSecondsOf(session);
   const unpaid = session.endedAt - session.startedAt - paid;
   const kind = t(`sessions.${isRunning ? 'running' : session.source}`);
@@ -26,9 +28,9 @@ export default function SessionRow({
       : t('sessions.noBreaks');
   return (
     <LinkRow
-      name={describeSpan(words, spanOf(session), appStore.getState().moment)}
+      name={format.dateOf(session.startedAt, moment, 'short')}
       value={format.exactHours(paid)}
-      note={`${kind} · ${deducted}`}
+      note={`${times}\n${kind} · ${deducted}`}
       onPress={() =>
         navigation.navigate('SessionEditor', {
           itemId: session.itemId,

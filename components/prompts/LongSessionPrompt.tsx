@@ -33,7 +33,7 @@ export default function LongSessionPrompt(): ReactNode {
         name: findItem(ledger, session.itemId)?.name ?? '',
         start: format.dayAndTime(session.startedAt, moment),
         end: format.dayAndTime(session.endedAt, moment),
-        hours: format.hours(paidSecondsOf(session)),
+        hours: format.hoursInText(paidSecondsOf(session)),
       })}
     >
       <View>

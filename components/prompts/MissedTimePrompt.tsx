@@ -20,7 +20,7 @@ export default function MissedTimePrompt(): ReactNode {
   const moment = useMinuteMoment();
   const offer = missedTimeOffer(ledger, moment);
   if (!offer?.sessions[0] || offer.seconds < LEAST_OFFERED_SECONDS) return null;
-  const hours = format.hours(offer.seconds);
+  const hours = format.hoursInText(offer.seconds);
   const start = format.dayAndTime(offer.sessions[0].startedAt, moment);
   return (
     <MessageCard

@@ -65,7 +65,7 @@ export default function ActiveItemCard({
     );
   }
   const isEarned = item.state === 'earned';
-  const hours = format.hours(item.neededSeconds);
+  const hours = format.hoursInText(item.neededSeconds);
   return (
     <LeadCard
       label={item.name}

@@ -17,7 +17,7 @@ export default function TimerButtons({
   item,
   look,
 }: TimerButtonsProps): ReactNode {
-  const { t, cta } = useWords();
+  const { cta } = useWords();
   const navigation = useNavigation();
   const profile = useApp(state => state.ledger.profile);
   const resumes = useApp(
@@ -27,7 +27,7 @@ export default function TimerButtons({
     return (
       <Button
         look={look}
-        label={t('item.enterPriceIn', { currency: profile.currency })}
+        label={cta('enterPrice', { currency: profile.currency })}
         onPress={() => navigation.navigate('ItemEditor', { id: item.id })}
       />
     );

@@ -28,7 +28,7 @@ export type ItemFormContext = {
 
 type Price = Pick<Item, 'price' | 'currency'>;
 
-export type ItemReading = Outcome<
+type ItemReading = Outcome<
   ItemDetails,
   FieldProblems<'link' | 'name' | 'price'>
 >;

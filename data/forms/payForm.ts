@@ -9,10 +9,7 @@ import type { FieldProblem, FieldProblems } from './problem';
 /** A Pay whose two amounts are still as typed. */
 export type PayDraft = Pay;
 
-export type PayReading = Outcome<
-  Pay,
-  FieldProblems<'payAmount' | 'taxRatePct'>
->;
+type PayReading = Outcome<Pay, FieldProblems<'payAmount' | 'taxRatePct'>>;
 
 const TAX_DECIMALS = 4;
 

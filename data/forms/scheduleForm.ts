@@ -18,13 +18,13 @@ export type BreakDraft = { key: number; start: string; minutes: string };
 /** A time is empty while a browser's field is half filled in. */
 export type ScheduleDraft = Omit<Schedule, 'breaks'> & { breaks: BreakDraft[] };
 
-export type ScheduleProblems = FieldProblems<
+type ScheduleProblems = FieldProblems<
   'workDays' | 'shiftStart' | 'shiftEnd'
 > & {
   breaks: (FieldProblem | undefined)[];
 };
 
-export type ScheduleReading = Outcome<Schedule, ScheduleProblems>;
+type ScheduleReading = Outcome<Schedule, ScheduleProblems>;
 
 export const MAX_BREAKS = 12;
 

@@ -13,9 +13,9 @@ export type Edge = keyof Span;
 /** "2027-01-12" and "22:00", either empty while a browser's field is half filled. */
 export type InstantDraft = { date: string; time: string };
 
-export type SessionDraft = Record<Edge, InstantDraft>;
+type SessionDraft = Record<Edge, InstantDraft>;
 
-export type SessionReading = Outcome<
+type SessionReading = Outcome<
   { span: Span; paidSeconds: number },
   { edge: Edge; cause: Refusal | 'noDate' }
 >;

@@ -42,6 +42,11 @@ const deVoices: CallsToAction = {
     neutral: 'Link öffnen',
     dry: 'Ware besichtigen',
   },
+  enterPrice: {
+    cheeky: 'Und was macht das in {{currency}}?',
+    neutral: 'Preis in {{currency}} eingeben',
+    dry: 'Preis in {{currency}} beziffern',
+  },
   paste: { cheeky: 'Rein damit', neutral: 'Einfügen', dry: 'Übernehmen' },
   undo: { cheeky: 'Hoppla!', neutral: 'Rückgängig', dry: 'Widerrufen' },
   addBreak: {

@@ -34,6 +34,11 @@ const enVoices = {
     neutral: 'Open link',
     dry: 'Inspect the goods',
   },
+  enterPrice: {
+    cheeky: 'How much in {{currency}}?',
+    neutral: 'Enter the price in {{currency}}',
+    dry: 'State the price in {{currency}}',
+  },
   paste: { cheeky: 'Drop it in', neutral: 'Paste', dry: 'Insert' },
   undo: { cheeky: 'Oops!', neutral: 'Undo', dry: 'Retract' },
   addBreak: {

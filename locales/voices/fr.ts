@@ -46,6 +46,11 @@ const frVoices: CallsToAction = {
     neutral: 'Ouvrir le lien',
     dry: 'Examiner la marchandise',
   },
+  enterPrice: {
+    cheeky: 'Ça fait combien en {{currency}}\u00a0?',
+    neutral: 'Saisir le prix en {{currency}}',
+    dry: 'Déclarer le prix en {{currency}}',
+  },
   paste: { cheeky: 'Hop, collé\u00a0!', neutral: 'Coller', dry: 'Insérer' },
   undo: { cheeky: 'Oups\u00a0!', neutral: 'Annuler', dry: 'Rétracter' },
   addBreak: {

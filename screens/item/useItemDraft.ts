@@ -6,7 +6,7 @@ import { readLink } from '../../data/link';
 import type { ItemDraft, ItemFormContext } from '../../data/forms/itemForm';
 import type { Product, ProductFindings } from '../../models/product';
 
-export type LookupState =
+type LookupState =
   | { kind: 'idle' | 'waiting' | 'failed' }
   | { kind: 'foreign'; product: Product };
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useStoreCondition } from '../../clients/billing';
 import { STORE_CONDITIONS } from '../../clients/billing/localBilling';
@@ -17,6 +18,7 @@ export default function PremiumSection(): ReactNode {
   const premium = useApp(selectPremium);
   const entitlement = useApp(state => state.entitlement);
   const condition = useStoreCondition();
+  const [isRestoring, setIsRestoring] = useState(false);
   const describe = (): string => {
     const { moment } = appStore.getState();
     if (!premium) return t(entitlement ? 'premium.lapsed' : 'premium.free');
@@ -26,8 +28,11 @@ export default function PremiumSection(): ReactNode {
         })
       : t('premium.forever');
   };
-  const restore = async (): Promise<void> =>
+  const restore = async (): Promise<void> => {
+    setIsRestoring(true);
     showToast(t(`premium.${await restorePurchase()}`));
+    setIsRestoring(false);
+  };
   return (
     <>
       <MessageCard title={t('premium.title')} body={describe()}>
@@ -37,7 +42,12 @@ export default function PremiumSection(): ReactNode {
             onPress={() => navigation.navigate('Paywall')}
           />
         )}
-        <Button look="plain" label={cta('restore')} onPress={restore} />
+        <Button
+          look="plain"
+          label={cta('restore')}
+          disabled={isRestoring}
+          onPress={restore}
+        />
       </MessageCard>
       {process.env.NODE_ENV !== 'production' && (
         <ChoiceField

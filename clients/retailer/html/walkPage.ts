@@ -8,7 +8,7 @@ import type { Page } from './page';
 /** Asks for the raw text of the element just opened, given when it closes. */
 export type AskText = (receive: (text: string) => void) => void;
 
-export type Visitor = (element: Element, askText: AskText) => void;
+type Visitor = (element: Element, askText: AskText) => void;
 
 /** Gathers one kind of markup while the page is walked. */
 export type Collector<Found> = { visit: Visitor; found: Found };

@@ -3,7 +3,7 @@ import { isAside, isStruck } from './roles';
 import type { Element } from '../html/element';
 import type { Collector } from '../html/walkPage';
 
-export type PriceTag = { text: string; isStruck: boolean };
+type PriceTag = { text: string; isStruck: boolean };
 
 /** An h1, with the first prices that a visitor sees after it. */
 export type Heading = { text: string; priceTags: PriceTag[] };
