@@ -1,7 +1,7 @@
 import timeline from '../testing/timeline';
 import { NIGHT_NURSE, span } from '../testing/week';
 import { activateItem } from './itemActions';
-import { shiftOverview } from './shiftOverview';
+import shiftOverview from './shiftOverview';
 
 const overviewOf = ({ ledger, moment }) => shiftOverview(ledger, moment);
 

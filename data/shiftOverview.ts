@@ -13,7 +13,10 @@ type ShiftOverview = {
 };
 
 /** The current shift, or else the next. */
-export function shiftOverview(ledger: Ledger, moment: Moment): ShiftOverview {
+export default function shiftOverview(
+  ledger: Ledger,
+  moment: Moment,
+): ShiftOverview {
   const { profile, running } = ledger;
   let shift = shiftFrom(profile, moment.now, moment.zone);
   let breaks = breaksIn(profile, shift, moment.zone);

@@ -5,7 +5,7 @@ import { useAccent, useApp, useMinuteMoment } from '../../context/appStore';
 import { actAndTell } from '../../context/toasts';
 import { useWords } from '../../context/useWords';
 import { discardShift } from '../../data/corrections';
-import { shiftOverview } from '../../data/shiftOverview';
+import shiftOverview from '../../data/shiftOverview';
 import { totalSeconds } from '../../data/spans';
 import { describeSpan } from '../../locales/describe';
 import { layout, type } from '../../styles/shared';
