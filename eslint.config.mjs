@@ -25,6 +25,14 @@ const oneWayImports = layers.flatMap((layer, depth) =>
 const tests = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**'];
 const tooling = ['*.{js,mjs}', 'scripts/**', 'plugins/**'];
 
+// Jest and TypeScript see these exports, but metro.config.js leaves them out.
+const unbundled = {
+  imports: [{ name: 'htmlparser2', allowImportNames: ['Parser'] }],
+  properties: ['locales', 'toJSONSchema', 'serialize', 'deserialize'].map(
+    property => ({ object: 'z', property, message: 'Not in the bundle.' }),
+  ),
+};
+
 export default [
   { ignores: ['dist', 'ios', 'android', '.expo', 'coverage'] },
   plugins.stylistic,
@@ -56,15 +64,26 @@ export default [
     },
   },
   {
+    ignores: [...tests, ...tooling],
+    rules: {
+      'no-restricted-imports': ['error', { paths: unbundled.imports }],
+      'no-restricted-properties': ['error', ...unbundled.properties],
+    },
+  },
+  {
     files: ['data/**', 'models/**'],
     ignores: tests,
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react*', 'expo*', '@react*', 'zustand*'] },
+        {
+          paths: unbundled.imports,
+          patterns: ['react*', 'expo*', '@react*', 'zustand*'],
+        },
       ],
       'no-restricted-properties': [
         'error',
+        ...unbundled.properties,
         { object: 'Date', property: 'now', message: 'Take a Moment.' },
       ],
     },

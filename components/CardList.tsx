@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
@@ -19,6 +21,7 @@ const styles = StyleSheet.create({
 
 // About two rows beyond each edge.
 const DRAW_DISTANCE = 200;
+const DRAW_AHEAD_AFTER_MILLISECONDS = 200;
 
 // Keeping rows in place would scroll a new prompt above them out of sight.
 const STAY_AT_OFFSET = { disabled: true };
@@ -31,16 +34,32 @@ function keyOf({ id }: { id: string }): string {
   return id;
 }
 
+/** The rows out of view wait until those in view have been shown. */
+function useDrawDistance(): number {
+  const [distance, setDistance] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(
+        () => setDistance(DRAW_DISTANCE),
+        DRAW_AHEAD_AFTER_MILLISECONDS,
+      );
+      return () => clearTimeout(timer);
+    }, []),
+  );
+  return distance;
+}
+
 export default function CardList<Row extends { id: string }>({
   rows,
   renderRow,
   children,
 }: CardListProps<Row>): ReactNode {
+  const drawDistance = useDrawDistance();
   return (
     <FlashList
       data={rows}
       renderItem={renderRow}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       keyExtractor={keyOf}
       ItemSeparatorComponent={RowGap}
       contentContainerStyle={layout.content}

@@ -9,7 +9,10 @@ import { startTimer } from '../data/timerActions';
 import { onboardWithCamera, wait } from '../testing/onScreen';
 import History from './History';
 
-jest.mock('@react-navigation/native', () => ({ useNavigation: () => ({}) }));
+jest.mock('@react-navigation/native', () => ({
+  useNavigation: () => ({}),
+  useFocusEffect: () => {},
+}));
 
 beforeEach(onboardWithCamera);
 
