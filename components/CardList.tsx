@@ -4,6 +4,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import whenIdle from '../context/whenIdle';
 import { layout } from '../styles/shared';
 import { GUTTER } from '../styles/theme';
 
@@ -21,7 +22,6 @@ const styles = StyleSheet.create({
 
 // About two rows beyond each edge.
 const DRAW_DISTANCE = 200;
-const DRAW_AHEAD_AFTER_MILLISECONDS = 200;
 
 // Keeping rows in place would scroll a new prompt above them out of sight.
 const STAY_AT_OFFSET = { disabled: true };
@@ -38,13 +38,7 @@ function keyOf({ id }: { id: string }): string {
 function useDrawDistance(): number {
   const [distance, setDistance] = useState(0);
   useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(
-        () => setDistance(DRAW_DISTANCE),
-        DRAW_AHEAD_AFTER_MILLISECONDS,
-      );
-      return () => clearTimeout(timer);
-    }, []),
+    useCallback(() => whenIdle(() => setDistance(DRAW_DISTANCE)), []),
   );
   return distance;
 }

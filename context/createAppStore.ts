@@ -119,9 +119,9 @@ export default function createAppStore(
       if (loaded.kind === 'blocked') {
         return set({ phase: 'blocked', blocked: loaded });
       }
-      return loaded.kind === 'opened'
-        ? open(loaded.data, loaded.isUntidy)
-        : open(blankData(), isEraseDue);
+      if (loaded.kind !== 'opened') return open(blankData(), isEraseDue);
+      open(loaded.data, false);
+      return (await loaded.isUntidy) ? commit({}) : undefined;
     }
 
     return {

@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ReactNode } from 'react';
 import Icon from '../components/Icon';
 import { useAccent } from '../context/appStore';
 import { useWords } from '../context/useWords';
+import whenIdle from '../context/whenIdle';
 import { COLORS, FONTS, LARGE_TEXT_SCALE } from '../styles/theme';
 import History from './History';
 import WishList from './WishList';
@@ -14,8 +15,6 @@ import SettingsOverview from './settings/SettingsOverview';
 import type { IconName } from '../components/Icon';
 
 const Tab = createBottomTabNavigator();
-
-const PRELOAD_AFTER_MILLISECONDS = 500;
 
 const styles = StyleSheet.create({
   label: { fontFamily: FONTS.medium, fontSize: 12 },
@@ -48,20 +47,13 @@ export default function Tabs(): ReactNode {
   const { t } = useWords();
   const accent = useAccent();
   const { bottom } = useSafeAreaInsets();
-  // The other tabs are drawn once the list is up, so that they open at once.
+  // History's rows are drawn once the list is up, so that it opens at once.
   const [lazy, setLazy] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => startTransition(() => setLazy(false)),
-      PRELOAD_AFTER_MILLISECONDS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => whenIdle(() => setLazy(false)), []);
   return (
     <Tab.Navigator
       screenLayout={renderScene}
       screenOptions={{
-        lazy,
         headerShown: false,
         tabBarActiveTintColor: accent,
         tabBarInactiveTintColor: COLORS.muted,
@@ -78,7 +70,11 @@ export default function Tabs(): ReactNode {
       <Tab.Screen
         name="History"
         component={History}
-        options={{ title: t('tabs.history'), tabBarIcon: tabIcon('archive') }}
+        options={{
+          lazy,
+          title: t('tabs.history'),
+          tabBarIcon: tabIcon('archive'),
+        }}
       />
       <Tab.Screen
         name="Settings"

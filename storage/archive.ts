@@ -10,8 +10,11 @@ import type { KeyValueStore } from './keys';
 type Loaded =
   | { kind: 'empty' }
   | { kind: 'halfErased' }
-  /** Untidy: a save was cut short or the spare is damaged. Any save mends it. */
-  | { kind: 'opened'; data: SavedData; isUntidy: boolean }
+  /**
+   * Untidy: a save was cut short or the spare is damaged, which any save mends.
+   * It is told later, so that a launch need not wait for the spare.
+   */
+  | { kind: 'opened'; data: SavedData; isUntidy: Promise<boolean> }
   | { kind: 'blocked'; trouble: LoadTrouble; lastGood: SavedData | null };
 
 /** One call at a time: the caller waits for each before the next. */
@@ -28,7 +31,7 @@ export default function createArchive(store: KeyValueStore): Archive {
   // The pages that each copy is known to hold. A key that merely has a page's
   // name may be left over from other data.
   let inMain: Page[] = [];
-  let inSpare: Page[] = [];
+  let inSpare = Promise.resolve<Page[]>([]);
   let revision = 0;
   let dropsUnreadable = false;
 
@@ -39,25 +42,28 @@ export default function createArchive(store: KeyValueStore): Archive {
       readCopy(store, MAIN_COPY),
     ]);
     inMain = [];
-    inSpare = [];
+    inSpare = Promise.resolve([]);
     if (keys.includes(ERASING)) return { kind: 'halfErased' };
 
     if (main.ok) {
       const { data, pages, headText } = main.value;
       const copyKeys = keys.filter(isUnder(MAIN_COPY, SPARE_COPY));
       inMain = pages;
-      inSpare = await pagesHeldBy(store, SPARE_COPY, pages);
+      inSpare = pagesHeldBy(store, SPARE_COPY, pages);
       revision = main.value.revision;
-      const isUntidy =
-        spareHead !== headText ||
-        inSpare.length < pages.length ||
-        copyKeys.length !== 2 * (pages.length + 1);
+      const isUntidy = inSpare.then(
+        held =>
+          spareHead !== headText ||
+          held.length < pages.length ||
+          copyKeys.length !== 2 * (pages.length + 1),
+      );
       return { kind: 'opened', data, isUntidy };
     }
 
     const spare = await readCopy(store, SPARE_COPY);
     if (spare.ok) {
-      ({ pages: inSpare, revision } = spare.value);
+      inSpare = Promise.resolve(spare.value.pages);
+      revision = spare.value.revision;
       const trouble = main.problem === 'absent' ? 'damaged' : main.problem;
       return { kind: 'blocked', trouble, lastGood: spare.value.data };
     }
@@ -68,16 +74,17 @@ export default function createArchive(store: KeyValueStore): Archive {
   }
 
   async function save(data: SavedData): Promise<void> {
+    const sparePages = await inSpare;
     // A failed save uses up its revision too, since its head may have landed.
     revision += 1;
     // After a recovery only the spare has pages, and no room for a second set.
-    const reusable = inMain.length > 0 ? inMain : inSpare;
+    const reusable = inMain.length > 0 ? inMain : sparePages;
     const pages = splitIntoPages(data.ledger, reusable, revision);
     const contents = { headText: encodeHead(data, pages, revision), pages };
     await writeCopy(store, MAIN_COPY, contents, inMain);
     inMain = pages;
-    await writeCopy(store, SPARE_COPY, contents, inSpare);
-    inSpare = pages;
+    await writeCopy(store, SPARE_COPY, contents, sparePages);
+    inSpare = Promise.resolve(pages);
   }
 
   async function setAside({

@@ -105,7 +105,8 @@ describe('ten years of use', () => {
   });
 
   it('come back as they were saved', async () => {
-    expect(await load(await stored)).toEqual({
+    const loaded = await load(await stored);
+    expect({ ...loaded, isUntidy: await loaded.isUntidy }).toEqual({
       kind: 'opened',
       data,
       isUntidy: false,
