@@ -9,6 +9,7 @@ test('damaged data is kept, and the last good copy opens', async () => {
   await phone.see('Active');
   await phone.page.evaluate('localStorage.setItem("hours/main/head", "{")');
   await phone.relaunch('12 08:05');
+  await phone.tap('Try again');
   await phone.tap('Open the last good copy');
   await phone.see('10 h 24 m');
 });

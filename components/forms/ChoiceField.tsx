@@ -21,7 +21,8 @@ type ChoiceFieldProps<Value> = FieldProps & {
   onPress: (option: Value) => void;
 };
 
-const GAP = 4;
+// Small enough for seven weekdays on a phone 360 points wide.
+const GAP = 3;
 
 const styles = StyleSheet.create({
   group: { ...layout.wrap, gap: GAP },
