@@ -107,7 +107,10 @@ export default function createAppStore(
       await saver.idle();
       const { ledger, settings, saveFailed } = get();
       // What could not be saved is newer than anything that could be loaded.
-      if (saveFailed) return open({ ledger, settings }, true);
+      if (saveFailed) {
+        open({ ledger, settings }, true);
+        return;
+      }
 
       const [loaded, entitlement] = await Promise.all([
         archive.load(),
@@ -117,11 +120,13 @@ export default function createAppStore(
       cachedEntitlement = isEraseDue ? null : entitlement;
       set({ entitlement: cachedEntitlement });
       if (loaded.kind === 'blocked') {
-        return set({ phase: 'blocked', blocked: loaded });
+        set({ phase: 'blocked', blocked: loaded });
+      } else if (loaded.kind === 'opened') {
+        open(loaded.data, false);
+        if (await loaded.isUntidy) commit({});
+      } else {
+        open(blankData(), isEraseDue);
       }
-      if (loaded.kind !== 'opened') return open(blankData(), isEraseDue);
-      open(loaded.data, false);
-      return (await loaded.isUntidy) ? commit({}) : undefined;
     }
 
     return {

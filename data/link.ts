@@ -90,8 +90,10 @@ export function isPasted(before: string, after: string): boolean {
   const shared = Math.min(before.length, after.length);
   let kept = 0;
   while (kept < shared && before[kept] === after[kept]) kept += 1;
+  const keepsHost = /\/\/[^/]+\//.test(after.slice(0, kept));
   for (let end = -1; kept < shared; end -= 1, kept += 1) {
     if (before.at(end) !== after.at(end)) break;
   }
-  return after.length - kept >= LEAST_PASTED_LENGTH;
+  // Two links to one shop may differ in a few digits only.
+  return after.length - kept >= (keepsHost ? 2 : LEAST_PASTED_LENGTH);
 }
