@@ -79,6 +79,7 @@ test('with reduced motion, a toast is in place at once', async () => {
   await phone.tap('Delete');
   await phone.see('Deleted Camera');
   // The page's clock stands still, so an animation would never get there.
-  const { y, height } = await phone.page.getByRole('alert').boundingBox();
-  assert.equal(y + height, 844 - 96);
+  await phone.page.waitForFunction(
+    `document.querySelector('[role=alert]').getBoundingClientRect().bottom === innerHeight - 96`,
+  );
 });

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import type { ReactNode } from 'react';
 import { useWords } from '../../context/useWords';
@@ -46,6 +46,7 @@ export default function SwipeToDelete({
   return (
     <Swipeable
       renderRightActions={renderBin}
+      useNativeAnimations={Platform.OS !== 'web'}
       rightThreshold={DISTANCE}
       onSwipeableWillOpen={onDelete}
       onSwipeableOpenStartDrag={() => {
