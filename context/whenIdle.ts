@@ -1,4 +1,5 @@
 import { startTransition } from 'react';
+import afterFrame from './afterFrame';
 
 const QUIET_MILLISECONDS = 200;
 
@@ -7,12 +8,7 @@ const QUIET_MILLISECONDS = 200;
  * behind any tap. Returns the function that calls it off.
  */
 export default function whenIdle(change: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const frame = requestAnimationFrame(() => {
-    timer = setTimeout(() => startTransition(change), QUIET_MILLISECONDS);
-  });
-  return () => {
-    cancelAnimationFrame(frame);
-    clearTimeout(timer);
-  };
+  const waiting = afterFrame(() => startTransition(change), QUIET_MILLISECONDS);
+  waiting.request();
+  return waiting.cancel;
 }

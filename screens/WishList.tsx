@@ -27,9 +27,8 @@ export default function WishList(): ReactNode {
   const active = useApp(state => activeItem(state.ledger));
   const add = (): void => {
     const state = appStore.getState();
-    if (canAddItem(state.ledger, selectPremium(state))) {
-      navigation.navigate('ItemEditor');
-    } else navigation.navigate('Paywall');
+    const canAdd = canAddItem(state.ledger, selectPremium(state));
+    navigation.navigate(canAdd ? 'ItemEditor' : 'Paywall');
   };
   if (!active) {
     return (

@@ -1,5 +1,5 @@
 import { addItem } from '../data/itemActions';
-import { emptyLedger } from '../data/ledger';
+import { emptyLedger, findItem } from '../data/ledger';
 import { secondsEarned } from '../data/progress';
 import { perform, settle } from '../data/settle';
 import { spanOf } from '../data/spans';
@@ -28,10 +28,7 @@ export default function timeline(profile, ...hours) {
       return user;
     },
     tries: action => perform(user.ledger, user.moment, action),
-    item: (id = '1') =>
-      [...user.ledger.items, ...user.ledger.history].find(
-        item => item.id === id,
-      ),
+    item: (id = '1') => findItem(user.ledger, id),
     earned: (id = '1') =>
       secondsEarned(user.ledger, user.item(id), user.moment),
     sessionSpans: () => user.ledger.sessions.map(spanOf),

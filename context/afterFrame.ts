@@ -7,7 +7,10 @@ type Deferred = {
 };
 
 /** Keeps work out of the frame that answers a tap. */
-export default function afterFrame(work: () => void): Deferred {
+export default function afterFrame(
+  work: () => void,
+  delayMilliseconds = 0,
+): Deferred {
   let cancelWaiting: (() => void) | null = null;
 
   function cancel(): void {
@@ -25,7 +28,7 @@ export default function afterFrame(work: () => void): Deferred {
     if (cancelWaiting) return;
     // A frame callback comes before the paint, and its timeout after.
     const frame = requestAnimationFrame(() => {
-      const timeout = setTimeout(flush, 0);
+      const timeout = setTimeout(flush, delayMilliseconds);
       cancelWaiting = () => clearTimeout(timeout);
     });
     cancelWaiting = () => cancelAnimationFrame(frame);
